@@ -1,0 +1,73 @@
+export const lightColors = {
+  background: '#F8FAFC',
+  surface: '#FFFFFF',
+  surfaceMuted: '#F1F5F9',
+  border: '#E2E8F0',
+  borderStrong: '#CBD5E1',
+  text: '#1E293B',
+  textSecondary: '#5B6B82',
+  primary: '#2563EB',
+  primaryText: '#2563EB',
+  primaryTint: '#EFF6FF',
+  onPrimary: '#FFFFFF',
+  accent: '#0284C7',
+  scrim: 'rgba(15, 23, 42, 0.55)',
+};
+
+export const scopeColors = {
+  background: '#0B1120',
+  surface: '#1E293B',
+  surfaceMuted: '#131C2E',
+  border: '#334155',
+  borderStrong: '#475569',
+  text: '#F8FAFC',
+  textSecondary: '#94A3B8',
+  primary: '#2563EB',
+  primaryText: '#7DD3FC',
+  primaryTint: '#172554',
+  onPrimary: '#FFFFFF',
+  accent: '#38BDF8',
+  scrim: 'rgba(2, 6, 23, 0.72)',
+};
+
+export const primaryGradient = ['#2563EB', '#0277B5'];
+
+/** `solid` fills shapes, `text` is legible on `tint` and on white, `onDark` on scope screens. */
+export const tones = {
+  primary: { solid: '#2563EB', text: '#1D4ED8', tint: '#EFF6FF', onDark: '#93C5FD' },
+  info: { solid: '#0EA5E9', text: '#0369A1', tint: '#E0F2FE', onDark: '#38BDF8' },
+  success: { solid: '#10B981', text: '#047857', tint: '#DCFCE7', onDark: '#34D399' },
+  warning: { solid: '#F59E0B', text: '#92400E', tint: '#FEF3C7', onDark: '#FBBF24' },
+  danger: { solid: '#EF4444', text: '#B91C1C', tint: '#FEE2E2', onDark: '#F87171' },
+  violet: { solid: '#7C3AED', text: '#6D28D9', tint: '#EDE9FE', onDark: '#C4B5FD' },
+  neutral: { solid: '#94A3B8', text: '#475569', tint: '#F1F5F9', onDark: '#CBD5E1' },
+};
+
+/** Equivalent lobes share a colour: `middle` is also the lingula. */
+export const lobeColors = {
+  central: '#94A3B8',
+  upper: '#F59E0B',
+  middle: '#10B981',
+  lower: '#3B82F6',
+};
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+
+export const radii = { sm: 12, md: 16, lg: 24, pill: 999 };
+
+export const fonts = { regular: 'NotoSansJP-Regular', bold: 'NotoSansJP-Bold' };
+
+export const typography = {
+  display: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44 },
+  title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },
+  heading: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 24 },
+  label: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 21 },
+  body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  captionBold: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
+  micro: { fontFamily: fonts.regular, fontSize: 11, lineHeight: 14 },
+  microBold: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 14 },
+};
+
+export const MIN_TOUCH_TARGET = 44;
+export const TABLET_BREAKPOINT = 768;

@@ -1,0 +1,39 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const LOGIC_DIRECTORIES = '{airway,assets,locales,rendering,simulation,storage,utils}';
+const APP_DIRECTORIES = '{acceptance,components,screens,store}';
+
+const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
+const transformIgnorePatterns = [
+  expoIgnorePattern.replace('(?!(', '(?!(three|expo-three|'),
+  ...otherIgnorePatterns,
+];
+
+const createPlatformProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: [`<rootDir>/test/${APP_DIRECTORIES}/**/*.test.js`],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/setupAirway.js',
+    '<rootDir>/test/support/setupNative.js',
+  ],
+  sandboxInjectedGlobals: ['Math'],
+  transformIgnorePatterns,
+});
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    {
+      // Modules without React Native behave the same on both platforms, so they run once.
+      displayName: 'logic',
+      testMatch: [`<rootDir>/test/${LOGIC_DIRECTORIES}/**/*.test.js`],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupAirway.js'],
+      sandboxInjectedGlobals: ['Math'],
+      transformIgnorePatterns,
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

@@ -1,0 +1,1 @@
+// Loads the bundled airway model before each test file.
