@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ROUTES } from '../../constants/routes';
+
+/** Returns a function that resets the stack to [Title, Procedure], unless Procedure is open. */
+export default function useOpenProcedure() {
+  const navigation = useNavigation();
+
+  return function openProcedure() {
+    const { routes } = navigation.getState();
+    if (routes.some(({ name }) => name === ROUTES.procedure)) return;
+    navigation.reset({ index: 1, routes: [routes[0], { name: ROUTES.procedure }] });
+  };
+}
