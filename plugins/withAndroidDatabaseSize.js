@@ -1,0 +1,15 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+// A ceiling, not a reservation. AsyncStorage's default of 6 MB holds about 100 runs with replays.
+const DATABASE_SIZE_MB = 512;
+
+module.exports = function withAndroidDatabaseSize(config) {
+  return withGradleProperties(config, (gradleConfig) => {
+    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(DATABASE_SIZE_MB),
+    );
+    return gradleConfig;
+  });
+};
