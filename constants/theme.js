@@ -12,6 +12,15 @@ export const lightColors = {
   onPrimary: '#FFFFFF',
   accent: '#0284C7',
   scrim: 'rgba(15, 23, 42, 0.55)',
+  panel: '#FFFFFF',
+  sheet: '#F8FAFC',
+  control: '#EDF1F7',
+  controlIcon: '#2563EB',
+  controlOff: '#8795AA',
+  secondaryButton: '#E5EEFE',
+  secondaryButtonText: '#1D4ED8',
+  segmentTrack: '#EDF1F7',
+  segmentThumb: '#FFFFFF',
 };
 
 export const scopeColors = {
@@ -28,7 +37,18 @@ export const scopeColors = {
   onPrimary: '#FFFFFF',
   accent: '#38BDF8',
   scrim: 'rgba(2, 6, 23, 0.72)',
+  panel: '#131C2E',
+  sheet: '#131C2E',
+  control: '#1E293B',
+  controlIcon: '#F8FAFC',
+  controlOff: '#64748B',
+  secondaryButton: '#334155',
+  secondaryButtonText: '#F8FAFC',
+  segmentTrack: '#1E293B',
+  segmentThumb: '#334155',
 };
+
+export const schemeColors = { light: lightColors, scope: scopeColors };
 
 export const primaryGradient = ['#2563EB', '#0277B5'];
 
@@ -55,11 +75,19 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = { sm: 12, md: 16, lg: 24, pill: 999 };
 
+export const shadows = {
+  control: '0 1px 3px rgba(15, 23, 42, 0.18)',
+  panel: '0 12px 40px rgba(2, 6, 23, 0.28)',
+};
+
+export const durationsMs = { short: 140, medium: 220 };
+
 export const fonts = { regular: 'NotoSansJP-Regular', bold: 'NotoSansJP-Bold' };
 
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44 },
   title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },
+  figure: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
   heading: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 24 },
   label: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },

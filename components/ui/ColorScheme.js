@@ -1,0 +1,28 @@
+import { createContext, useContext } from 'react';
+
+import { lightColors, scopeColors, tones } from '../../constants/theme';
+
+const DARK_TINT_ALPHA_HEX = '29';
+
+const ColorSchemeContext = createContext('light');
+
+/** Sets the colours of its children. `scheme` is 'light' or 'scope'. */
+export default function ColorScheme({ scheme, children }) {
+  return <ColorSchemeContext value={scheme}>{children}</ColorSchemeContext>;
+}
+
+export function useScheme() {
+  return useContext(ColorSchemeContext);
+}
+
+export function useColors() {
+  return useScheme() === 'scope' ? scopeColors : lightColors;
+}
+
+/** Returns the `solid`, `text` and `tint` colours of `tone` in the current scheme. */
+export function useTone(tone = 'primary') {
+  const { solid, text, tint, onDark } = tones[tone];
+  return useScheme() === 'scope'
+    ? { solid, text: onDark, tint: `${solid}${DARK_TINT_ALPHA_HEX}` }
+    : { solid, text, tint };
+}

@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import Card from './Card';
+import { useColors } from './ColorScheme';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import LabelBlock from './LabelBlock';
+import OctagonImage from './OctagonImage';
+
+/** One choice of a radio group, led by an `image` source or an `icon` name. */
+export default function OptionCard({
+  title,
+  description,
+  image,
+  imageSize = 68,
+  icon,
+  tone,
+  isSelected,
+  style,
+  ...touchableProps
+}) {
+  const colors = useColors();
+  return (
+    <Card
+      accessibilityRole="radio"
+      accessibilityLabel={title}
+      accessibilityHint={description}
+      aria-checked={isSelected}
+      style={[styles.card, isSelected && { borderColor: colors.primaryText }, style]}
+      {...touchableProps}
+    >
+      {image && <OctagonImage source={image} size={imageSize} />}
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <LabelBlock label={title} description={description} variant="heading" />
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={isSelected ? colors.primaryText : colors.controlOff}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md, borderWidth: 2 },
+});

@@ -1,0 +1,47 @@
+import { useContext, useId, useLayoutEffect } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { durationsMs, schemeColors } from '../../constants/theme';
+import ColorScheme, { useScheme } from './ColorScheme';
+import { OverlayContext } from './OverlayHost';
+
+const SCRIM_ENTERING = FadeIn.duration(durationsMs.short);
+
+/** Shows `children` on a scrim in the nearest `OverlayHost` for as long as it is mounted. */
+export default function Overlay({ onDismiss, style, children }) {
+  const id = useId();
+  const setOverlay = useContext(OverlayContext);
+  const scheme = useScheme();
+
+  useLayoutEffect(() => {
+    const element = (
+      <ColorScheme scheme={scheme}>
+        <Animated.View
+          entering={SCRIM_ENTERING}
+          style={[StyleSheet.absoluteFill, { backgroundColor: schemeColors[scheme].scrim }]}
+        >
+          <Pressable
+            accessible={false}
+            focusable={false}
+            testID="overlay-scrim"
+            onPress={() => onDismiss?.()}
+            style={styles.scrim}
+          />
+        </Animated.View>
+        <View onAccessibilityEscape={onDismiss} style={[styles.frame, style]}>
+          {children}
+        </View>
+      </ColorScheme>
+    );
+    setOverlay(id, { element, onDismiss });
+  }, [children, id, onDismiss, scheme, setOverlay, style]);
+  useLayoutEffect(() => () => setOverlay(id, null), [id, setOverlay]);
+
+  return null;
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1 },
+  frame: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+});

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+export default function ScreenHeader({ title, subtitle, onBack, headerRight, style }) {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.header, style]}>
+      {onBack && (
+        <IconButton
+          icon="chevron-back"
+          accessibilityLabel={t('common.back')}
+          testID="back-button"
+          onPress={() => onBack()}
+        />
+      )}
+      <View style={styles.titles}>
+        <AppText accessibilityRole="header" variant="title">
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" isSecondary>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {headerRight}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  titles: { flex: 1 },
+});

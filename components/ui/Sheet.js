@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { durationsMs, radii, shadows, spacing } from '../../constants/theme';
+import { useColors } from './ColorScheme';
+import IconButton from './IconButton';
+import Overlay from './Overlay';
+import ScreenHeader from './ScreenHeader';
+import useLayout from './useLayout';
+
+const PANEL_ENTERING = FadeInDown.duration(durationsMs.medium);
+
+/** A panel at the bottom edge with a close button, a scrolling body and a fixed `footer`. */
+export default function Sheet({ isVisible, ...panelProps }) {
+  return isVisible ? <SheetPanel {...panelProps} /> : null;
+}
+
+function SheetPanel({ title, subtitle, onDismiss, footer, testID, children }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { isShort } = useLayout();
+  const frame = {
+    justifyContent: 'flex-end',
+    paddingTop: insets.top + (isShort ? spacing.sm : spacing.xl),
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <Overlay onDismiss={onDismiss} style={frame}>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        testID={testID}
+        entering={PANEL_ENTERING}
+        style={[styles.panel, { backgroundColor: colors.sheet, paddingBottom: insets.bottom }]}
+      >
+        <ScreenHeader
+          title={title}
+          subtitle={subtitle}
+          style={[styles.bar, isShort && styles.shortBar]}
+          headerRight={
+            <IconButton
+              icon="close"
+              accessibilityLabel={t('common.close')}
+              testID="sheet-close-button"
+              onPress={() => onDismiss()}
+            />
+          }
+        />
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.scroll}
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={[styles.bar, styles.shortBar]}>{footer}</View> : null}
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    width: '100%',
+    maxWidth: 720,
+    flexShrink: 1,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    boxShadow: shadows.panel,
+  },
+  bar: { padding: spacing.lg },
+  shortBar: { paddingVertical: spacing.sm },
+  scroll: { flexGrow: 0 },
+  body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});
