@@ -5,7 +5,7 @@ import { TABLET_BREAKPOINT } from '../../constants/theme';
 const COMPACT_BREAKPOINT = 700;
 
 /** Classifies the window. `isTablet` and `isCompact` do not change when the device rotates. */
-export function useLayout() {
+export default function useLayout() {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const isTablet = Math.min(width, height) >= TABLET_BREAKPOINT;
@@ -19,5 +19,3 @@ export function useLayout() {
     isShort: isLandscape && height < COMPACT_BREAKPOINT,
   };
 }
-
-export default useLayout;
