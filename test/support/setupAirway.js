@@ -1,1 +1,4 @@
-// Loads the bundled airway model before each test file.
+import { loadAirway } from '../../airway/model';
+import airwayRecords from '../../assets/airway.json';
+
+loadAirway(airwayRecords);

@@ -1,0 +1,103 @@
+// The pharynx and larynx, sculpted in millimetres about the glottis: `lateral` is the distance
+// from the midline, `anterior` points to the epiglottis and `caudal` down the airway.
+import { lerp, smoothstep } from '../utils/math';
+import { smoothMax, smoothMin } from './smoothing';
+import { createCapsule, measureCapsule } from './tubeDistance';
+
+/** The part of the larynx below the glottis, which counts as trachea for the scope. */
+export const SUBGLOTTIS_LENGTH_MM = 18;
+
+/** How far above the glottis the whole larynx fills the view. */
+export const LARYNX_VIEW_DISTANCE_MM = 24;
+
+export const GLOTTIS = { apexMm: 11.5, baseMm: -7.5, halfWidthMm: 6 };
+
+/** Surface points as [right, anterior, caudal]; `toAirwayPoint` in larynxFrame.js converts them. */
+export const LARYNX_LANDMARKS = {
+  epiglottis: [0, 12.4, -16],
+  vocalCord: [4.4, 1, -1.6],
+  arytenoid: [-5.5, -9.5, -10.4],
+};
+
+const CORD_RADIUS_MM = 1.9;
+
+function createFold(start, startRadiusMm, end, endRadiusMm) {
+  return createCapsule(
+    { position: start, radiusMm: startRadiusMm },
+    { position: end, radiusMm: endRadiusMm },
+  );
+}
+
+const FALSE_CORD = createFold([3.4, 12.5, -4.6], 2.7, [12.2, -5, -4.2], 3.9);
+const CORNICULATE = createFold([5, -10.6, -7.2], 3.5, [7, -9.6, -1], 4.1);
+const CUNEIFORM = createFold([10.2, -6.4, -9.2], 3, [11.4, -5, -4], 3.3);
+const TUBERCLE = createFold([0, 15.4, -11], 2.6, [0, 14.6, -6.5], 3.3);
+
+const measureSolid = (fold, lateral, anterior, caudal) =>
+  -measureCapsule(fold, lateral, anterior, caudal);
+
+function measureEllipse(x, y, radiusX, radiusY) {
+  const scaled = Math.sqrt((x * x) / (radiusX * radiusX) + (y * y) / (radiusY * radiusY));
+  return (1 - scaled) * Math.min(radiusX, radiusY);
+}
+
+/** The hypopharynx: its floor is the valleculae in front and the piriform sinuses at the sides. */
+function measurePharynx(lateral, anterior, caudal) {
+  const narrowing = smoothstep(-22, 4, caudal);
+  const wall = measureEllipse(lateral, anterior - 3, lerp(25, 21.5, narrowing), 24);
+  const posteriorWall = anterior + 17.5 - 2.5 * narrowing - 0.004 * lateral * lateral;
+  const floor = (lerp(3, -11, smoothstep(0, 20, anterior)) - caudal) * 0.8;
+  const roof = caudal + 52;
+  return smoothMin(smoothMin(wall, posteriorWall, 7), Math.min(floor, roof), 5);
+}
+
+/** The lumen from the laryngeal inlet to the first tracheal ring. */
+function measureInnerTube(lateral, anterior, caudal) {
+  const inlet = smoothstep(-4, -19, caudal);
+  const subglottis = smoothstep(2, 17, caudal);
+  const halfWidth = lerp(10.4 - 0.16 * inlet * (anterior - 2), 8, subglottis);
+  const halfLength = lerp(11 + 0.4 * inlet, 7.4, subglottis);
+  const center = lerp(2.2 + 0.6 * inlet, 0.9, subglottis);
+  return smoothMin(
+    measureEllipse(lateral, anterior - center, halfWidth, halfLength),
+    26 - caudal,
+    6,
+  );
+}
+
+/** The outside of the larynx, whose sloping rim forms the aryepiglottic folds and the epiglottis. */
+function measureOutsideOfLarynx(lateral, anterior, caudal, innerTubeMm) {
+  const wallThickness = lerp(2.6, 6.5, smoothstep(-17, 0, caudal));
+  const rim =
+    -5.2 -
+    0.42 * (anterior + 9) -
+    4.2 * smoothstep(5, 13, anterior) +
+    1.2 * smoothstep(5, 0, lateral) * smoothstep(-4, -8, anterior);
+  return smoothMax(-innerTubeMm - wallThickness, (rim - caudal) * 0.8, 2.6);
+}
+
+/** Distance to the true cord: a shelf with a rounded free edge along one side of the V. */
+export function measureVocalCord(lateral, anterior, caudal) {
+  const along = (GLOTTIS.apexMm - anterior) / (GLOTTIS.apexMm - GLOTTIS.baseMm);
+  const edge = GLOTTIS.halfWidthMm * along * (1.22 - 0.22 * along);
+  const medial = Math.max(0, (edge + CORD_RADIUS_MM - lateral) * 0.95);
+  const vertical = caudal < 0 ? caudal : caudal * 0.4;
+  return Math.sqrt(medial * medial + vertical * vertical) - CORD_RADIUS_MM;
+}
+
+/** Distance to the wall of the upper airway, positive in the lumen. */
+export function measureUpperAirway(right, anterior, caudal) {
+  const lateral = Math.sqrt(right * right + 0.04);
+  const innerTube = measureInnerTube(lateral, anterior, caudal);
+  const outside = smoothMin(
+    measurePharynx(lateral, anterior, caudal),
+    measureOutsideOfLarynx(lateral, anterior, caudal, innerTube),
+    2.5,
+  );
+  let distanceMm = smoothMax(outside, smoothMin(innerTube, caudal + 30, 2), 2.4);
+  distanceMm = smoothMin(distanceMm, measureSolid(CORNICULATE, lateral, anterior, caudal), 1.8);
+  distanceMm = smoothMin(distanceMm, measureSolid(CUNEIFORM, lateral, anterior, caudal), 1.8);
+  distanceMm = smoothMin(distanceMm, measureSolid(TUBERCLE, lateral, anterior, caudal), 2.5);
+  distanceMm = smoothMin(distanceMm, measureSolid(FALSE_CORD, lateral, anterior, caudal), 2);
+  return smoothMin(distanceMm, measureVocalCord(lateral, anterior, caudal), 0.5);
+}
