@@ -1,0 +1,68 @@
+import { vec3 } from 'gl-matrix';
+
+import { projectOnRoute, sampleRoute } from '../airway/centerline';
+import { getNode, getRoute, isOnRoute } from '../airway/tree';
+import { clamp, smoothstep } from '../utils/math';
+
+/** Past the 3 mm at which a bronchus counts as visited, with a margin. */
+const ARRIVAL_DEPTH_MM = 4;
+
+const LOOKAHEAD_PER_RADIUS = 1.8;
+const MIN_LOOKAHEAD_MM = 4;
+const MAX_LOOKAHEAD_MM = 16;
+
+// The tip's distance from the route's centerline, in radii of the route.
+const WRONG_FUNNEL_OFFSET = 0.9;
+const RECOVERED_OFFSET = 0.25;
+
+/** The route is moved aside over this distance before and after a lesion. */
+const DETOUR_LENGTH_MM = 7;
+
+/** Returns the first node of the route to `targetNodeId` that is not on the route to `nodeId`. */
+export function findNextNodeId(nodeId, targetNodeId) {
+  const { route } = getNode(nodeId);
+  const nextNode = getRoute(targetNodeId).find((node, index) => node !== route[index]);
+  return nextNode?.id ?? targetNodeId;
+}
+
+export function hasArrivedAt(scope, targetNodeId) {
+  return (
+    scope.nodeId === targetNodeId &&
+    scope.depthMm >= getNode(targetNodeId).entranceDepthMm + ARRIVAL_DEPTH_MM
+  );
+}
+
+/** Relates the tip to the route to `targetNodeId`: `{ depthMm, radiusMm, isOffRoute }`. */
+export function locateOnRoute(scope, targetNodeId) {
+  if (!isOnRoute(scope.nodeId, targetNodeId)) return { isOffRoute: true };
+  const isNearestRoute =
+    isOnRoute(scope.routeNodeId, targetNodeId) || isOnRoute(targetNodeId, scope.routeNodeId);
+  const depthMm = isNearestRoute
+    ? scope.depthMm
+    : projectOnRoute(findNextNodeId(scope.routeNodeId, targetNodeId), scope.position);
+  const { position, radiusMm } = sampleRoute(targetNodeId, depthMm);
+  // A withdrawal from a wrong funnel, once begun, continues until the branch point is in front.
+  const maxOffset = scope.heldMotion === 'withdraw' ? RECOVERED_OFFSET : WRONG_FUNNEL_OFFSET;
+  const isInWrongFunnel =
+    !isNearestRoute && vec3.distance(scope.position, position) > maxOffset * radiusMm;
+  return { depthMm, radiusMm, isOffRoute: isInWrongFunnel };
+}
+
+/** Returns the point of the route to steer at: ahead on the centerline, and clear of `lesion`. */
+export function computeAimPoint(routeLocation, targetNodeId, lesion) {
+  const lookaheadMm = clamp(
+    routeLocation.radiusMm * LOOKAHEAD_PER_RADIUS,
+    MIN_LOOKAHEAD_MM,
+    MAX_LOOKAHEAD_MM,
+  );
+  const aimDepthMm = routeLocation.depthMm + lookaheadMm;
+  const { position, tangent } = sampleRoute(targetNodeId, aimDepthMm);
+  const overshootMm = Math.max(aimDepthMm - getNode(targetNodeId).endDepthMm, 0);
+  vec3.scaleAndAdd(position, position, tangent, overshootMm);
+  if (!lesion || !isOnRoute(lesion.nodeId, targetNodeId)) return position;
+
+  // The detour is widest while the lesion lies between the tip and the aim point.
+  const gapMm = Math.max(lesion.depthMm - aimDepthMm, routeLocation.depthMm - lesion.depthMm, 0);
+  const detourMm = (lesion.heightMm / 2) * (1 - smoothstep(0, DETOUR_LENGTH_MM, gapMm));
+  return vec3.scaleAndAdd([], position, lesion.normal, detourMm);
+}

@@ -1,0 +1,100 @@
+import { vec3 } from 'gl-matrix';
+
+import { computeWallDistance, hasLineOfSight } from '../airway/distanceField';
+import { isOnRoute } from '../airway/tree';
+import { assessBiopsy } from './biopsy';
+import { computeAimPoint, findNextNodeId, hasArrivedAt, locateOnRoute } from './navigation';
+import { getViewDirection } from './scopeOrientation';
+import { computeSteering } from './steeringAim';
+
+export { computeSteering };
+
+// Advancing starts below the first error and continues up to the second, so advice does not flicker.
+const START_ERROR_DEG = 10;
+const STOP_ERROR_DEG = 20;
+
+/** Advancing stops when the wall is within `SAFE_CLEARANCE_MM` of the point this far ahead. */
+const PROBE_DISTANCE_MM = 0.8;
+const SAFE_CLEARANCE_MM = 0.7;
+
+/** An approach stops this far from the lesion's middle. A tip at rest may be a little farther. */
+const BIOPSY_RANGE_MM = 7.5;
+const RANGE_SLACK_MM = 2;
+/** From nearer than this along the bronchus, the lesion is beside the tip rather than ahead. */
+const MIN_BIOPSY_STANDOFF_MM = 1.5;
+
+const NO_STEERING = { rotationDeltaDeg: 0, angulationDeltaDeg: 0 };
+
+function createPlan(nextNodeId, { rotationDeltaDeg, angulationDeltaDeg }, fields) {
+  return {
+    motion: null,
+    isAligned: true,
+    hasArrived: false,
+    nextNodeId,
+    rotationDeltaDeg,
+    angulationDeltaDeg,
+    ...fields,
+  };
+}
+
+/** The tip is relaxed while it is withdrawn, so that the branch point comes back into view. */
+function planWithdrawal(scope, nextNodeId) {
+  const steering = { rotationDeltaDeg: 0, angulationDeltaDeg: -scope.angulationDeg };
+  return createPlan(nextNodeId, steering, { motion: 'withdraw' });
+}
+
+function isWallAhead(scope, lesion) {
+  if (scope.clearanceMm > SAFE_CLEARANCE_MM + PROBE_DISTANCE_MM) return false;
+  const probe = vec3.scaleAndAdd([], scope.position, getViewDirection(scope), PROBE_DISTANCE_MM);
+  const clearanceMm = computeWallDistance(probe, scope.nodeId, lesion?.spheres);
+  return clearanceMm < Math.min(SAFE_CLEARANCE_MM, scope.clearanceMm);
+}
+
+function planRouteStep(scope, targetNodeId, lesion) {
+  const nextNodeId = findNextNodeId(scope.nodeId, targetNodeId);
+  const routeLocation = locateOnRoute(scope, targetNodeId);
+  if (scope.isTouching || routeLocation.isOffRoute) return planWithdrawal(scope, nextNodeId);
+
+  const steering = computeSteering(scope, computeAimPoint(routeLocation, targetNodeId, lesion));
+  const maxErrorDeg = scope.heldMotion === 'advance' ? STOP_ERROR_DEG : START_ERROR_DEG;
+  if (steering.errorDeg > maxErrorDeg)
+    return createPlan(nextNodeId, steering, { isAligned: false });
+  if (isWallAhead(scope, lesion)) return planWithdrawal(scope, nextNodeId);
+  return createPlan(nextNodeId, steering, { motion: 'advance' });
+}
+
+/**
+ * Advises the next input on the way into `targetNodeId`, from any pose:
+ * `{ motion, isAligned, hasArrived, nextNodeId, rotationDeltaDeg, angulationDeltaDeg }`.
+ * `motion` is null while the tip has to be steered first, and on arrival.
+ */
+export function planMove(scope, targetNodeId, lesion) {
+  return hasArrivedAt(scope, targetNodeId)
+    ? createPlan(targetNodeId, NO_STEERING, { hasArrived: true })
+    : planRouteStep(scope, targetNodeId, lesion);
+}
+
+/** Returns the lesion's middle if the forceps could hit it from the tip's position, otherwise null. */
+function findBiopsyTarget(scope, lesion) {
+  const target = vec3.scaleAndAdd([], lesion.center, lesion.normal, lesion.heightMm / 2);
+  const maxDistanceMm = BIOPSY_RANGE_MM + (scope.heldMotion === 'advance' ? 0 : RANGE_SLACK_MM);
+  const isInRange = vec3.distance(scope.position, target) <= maxDistanceMm;
+  return isInRange && hasLineOfSight(scope.position, target, scope.nodeId) ? target : null;
+}
+
+/** Like `planMove`, toward a pose from which the forceps hit `lesion`; `hasArrived` means a hit. */
+export function planBiopsyApproach(scope, lesion) {
+  const nextNodeId = findNextNodeId(scope.nodeId, lesion.nodeId);
+  const isPastLesion =
+    isOnRoute(lesion.nodeId, scope.nodeId) &&
+    scope.depthMm > lesion.depthMm - MIN_BIOPSY_STANDOFF_MM;
+  if (scope.isTouching || isPastLesion) return planWithdrawal(scope, nextNodeId);
+
+  const target = findBiopsyTarget(scope, lesion);
+  if (!target) return planRouteStep(scope, lesion.nodeId, lesion);
+  const { isHit } = assessBiopsy(scope, lesion);
+  return createPlan(nextNodeId, computeSteering(scope, target), {
+    isAligned: isHit,
+    hasArrived: isHit,
+  });
+}

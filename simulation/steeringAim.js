@@ -1,0 +1,53 @@
+import { vec3 } from 'gl-matrix';
+
+import { toDegrees, toRadians, wrapDegrees } from '../utils/math';
+import { getViewDirection, toShaftAxes } from './scopeOrientation';
+
+/** A target this near the bending plane needs no rotation. */
+const SIDEWAYS_TOLERANCE_DEG = 4;
+
+// Costs of a correction, in degrees of rotation. The weights are below 1, so following either part
+// of the advice makes that advice cheaper than its alternative, and it never flips midway.
+const ANGULATION_WEIGHT = 0.5;
+const WRIST_TWIST_WEIGHT = 0.15;
+/** Operators roll toward a target and bend up, unless bending down saves this much rotation. */
+const DOWNWARD_BEND_COST_DEG = 35;
+
+/** Returns the correction that reaches a target by bending up (`bendSign` 1) or down (-1). */
+function createCorrection(scope, { polarRad, azimuthDeg }, bendSign) {
+  const fullRotationDeg = wrapDegrees(bendSign > 0 ? azimuthDeg : azimuthDeg + 180);
+  const toleranceRatio = Math.sin(toRadians(SIDEWAYS_TOLERANCE_DEG)) / Math.sin(polarRad);
+  const slackDeg = toleranceRatio >= 1 ? 180 : toDegrees(Math.asin(toleranceRatio));
+  const residualDeg = Math.min(Math.abs(fullRotationDeg), slackDeg) * Math.sign(fullRotationDeg);
+  const rotationDeltaDeg = fullRotationDeg - residualDeg;
+  const upward = bendSign * Math.sin(polarRad) * Math.cos(toRadians(residualDeg));
+  const angulationDeltaDeg =
+    toDegrees(Math.atan2(upward, Math.cos(polarRad))) - scope.angulationDeg;
+  const cost =
+    Math.abs(rotationDeltaDeg) +
+    ANGULATION_WEIGHT * Math.abs(angulationDeltaDeg) +
+    WRIST_TWIST_WEIGHT * Math.abs(wrapDegrees(scope.rotationDeg + rotationDeltaDeg)) +
+    (bendSign < 0 ? DOWNWARD_BEND_COST_DEG : 0);
+  return { rotationDeltaDeg, angulationDeltaDeg, cost };
+}
+
+/**
+ * Returns the rotation and angulation that point the view at `targetPoint`, to within
+ * `SIDEWAYS_TOLERANCE_DEG`, and the present angle between the two as `errorDeg`.
+ */
+export function computeSteering(scope, targetPoint) {
+  const direction = vec3.subtract([], targetPoint, scope.position);
+  const [right, up, backward] = toShaftAxes(scope, direction);
+  const target = {
+    polarRad: Math.atan2(Math.hypot(right, up), -backward),
+    azimuthDeg: toDegrees(Math.atan2(right, up)),
+  };
+  const upward = createCorrection(scope, target, 1);
+  const downward = createCorrection(scope, target, -1);
+  const { rotationDeltaDeg, angulationDeltaDeg } = upward.cost <= downward.cost ? upward : downward;
+  return {
+    rotationDeltaDeg,
+    angulationDeltaDeg,
+    errorDeg: toDegrees(vec3.angle(direction, getViewDirection(scope))),
+  };
+}
