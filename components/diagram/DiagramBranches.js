@@ -1,0 +1,57 @@
+import { G, Path } from 'react-native-svg';
+
+import { useColors } from '../ui/ColorScheme';
+import { LUNG_PATHS } from './diagramLayout';
+
+const HALO_WIDTH_UNITS = 6;
+const HALO_OPACITY = 0.28;
+const HOLLOW_OUTLINE_WIDTH_PT = 1.6;
+const HOLLOW_OUTLINE_OPACITY = 0.6;
+
+const joinOutlines = (branches) => branches.map((branch) => branch.outline).join('');
+
+/** The lungs and the tree. A branch for which `getColor` returns null is drawn hollow. */
+export default function DiagramBranches({ geometry, getColor, highlightedNodeIds }) {
+  const colors = useColors();
+  const { branches, origin, scale } = geometry;
+  const hollowOutline = joinOutlines(branches.filter(({ nodeId }) => !getColor(nodeId)));
+  const haloOutline = joinOutlines(
+    branches.filter(({ nodeId }) => highlightedNodeIds.includes(nodeId)),
+  );
+
+  return (
+    <G strokeLinejoin="round">
+      <Path
+        d={LUNG_PATHS.join('')}
+        transform={`translate(${origin[0]} ${origin[1]}) scale(${scale})`}
+        fill={colors.primaryTint}
+      />
+      {haloOutline !== '' && (
+        <Path
+          d={haloOutline}
+          fill="none"
+          stroke={colors.accent}
+          strokeOpacity={HALO_OPACITY}
+          strokeWidth={HALO_WIDTH_UNITS * scale}
+        />
+      )}
+      {hollowOutline !== '' && (
+        <>
+          <Path
+            d={hollowOutline}
+            fill="none"
+            stroke={colors.textSecondary}
+            strokeOpacity={HOLLOW_OUTLINE_OPACITY}
+            strokeWidth={HOLLOW_OUTLINE_WIDTH_PT * Math.min(scale, 1)}
+          />
+          <Path d={hollowOutline} fill={colors.border} />
+        </>
+      )}
+      {branches
+        .filter(({ nodeId }) => getColor(nodeId))
+        .map(({ nodeId, outline }) => (
+          <Path key={nodeId} d={outline} fill={getColor(nodeId)} />
+        ))}
+    </G>
+  );
+}
