@@ -1,6 +1,6 @@
 import { vec2 } from 'gl-matrix';
 
-import { getNodes, getRoute } from '../../airway/tree';
+import { getNodes } from '../../airway/tree';
 import { typography } from '../../constants/theme';
 import { clamp } from '../../utils/math';
 import { BRANCH_LAYOUT, DIAGRAM_HEIGHT, DIAGRAM_WIDTH, ROOT_START } from './diagramLayout';
@@ -89,10 +89,7 @@ export function createDiagramGeometry(width, height, getLabelText) {
   const hasLabels = DIAGRAM_WIDTH * scale >= MIN_LABELLED_WIDTH;
 
   const branchById = {};
-  const proximalFirst = [...getNodes()].sort(
-    (first, second) => getRoute(first.id).length - getRoute(second.id).length,
-  );
-  for (const { id, parentId, level } of proximalFirst) {
+  for (const { id, parentId, level } of getNodes()) {
     const branch = createBranch(id, branchById[parentId], { toPoints, scale });
     const isLabelled = hasLabels && level === 'segmental';
     const label = isLabelled ? createLabel(branch, getLabelText(id), fontSize, width) : null;
