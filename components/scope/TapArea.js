@@ -1,0 +1,54 @@
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+const MAX_TAP_DURATION_MS = 10000;
+const PRESSED_OPACITY = 0.72;
+const PRESSED_SCALE = 0.96;
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+
+/**
+ * A button built on a tap gesture, which, unlike `Pressable`, fires while another finger is down.
+ * While `isDisabled`, a tap calls `onDisabledPress` instead of `onPress`.
+ */
+export default function TapArea({
+  onPress,
+  isDisabled = false,
+  onDisabledPress,
+  testID,
+  style,
+  children,
+  ...viewProps
+}) {
+  const isPressed = useSharedValue(false);
+  const handlePress = () => (isDisabled ? onDisabledPress?.() : onPress());
+
+  const tap = Gesture.Tap()
+    .withTestId(testID)
+    .runOnJS(true)
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .onBegin(() => isPressed.set(true))
+    .onEnd((event, isSuccessful) => isSuccessful && handlePress())
+    .onFinalize(() => isPressed.set(false));
+
+  const pressedStyle = useAnimatedStyle(() => ({
+    opacity: isPressed.get() ? PRESSED_OPACITY : 1,
+    transform: [{ scale: isPressed.get() ? PRESSED_SCALE : 1 }],
+  }));
+
+  return (
+    <GestureDetector gesture={tap}>
+      <Animated.View
+        accessible
+        role="button"
+        aria-disabled={isDisabled}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handlePress}
+        testID={testID}
+        style={[style, pressedStyle]}
+        {...viewProps}
+      >
+        {children}
+      </Animated.View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radii, scopeColors, typography } from '../../../constants/theme';
+import AppText from '../../ui/AppText';
+import TapArea from '../TapArea';
+import { estimateTextWidth } from '../textWidth';
+import Highlight from './Highlight';
+
+const ICON_HEIGHT = 20;
+const PADDING = 2;
+const MIN_WIDTH_FOR_LARGE_TEXT = 104;
+const DISABLED_ICON_OPACITY = 0.4;
+
+function countLines(text, fontSize, maxWidth) {
+  return text ? Math.ceil(estimateTextWidth(text, fontSize) / maxWidth) : 0;
+}
+
+/** One tool of the rail. The text has priority: the icon is omitted when both do not fit. */
+export default function ToolButton({ tool, frame, isScreenDisabled }) {
+  const { icon, label, caption, onPress, onDisabledPress, isHighlighted, testID } = tool;
+  const { isDisabled = false, variant = 'default', accessibilityLabel, accessibilityHint } = tool;
+
+  const textVariant = frame.width < MIN_WIDTH_FOR_LARGE_TEXT ? 'micro' : 'caption';
+  const { fontSize, lineHeight } = typography[textVariant];
+  const maxLineCount = Math.floor(frame.height / lineHeight);
+  const labelLineCount = countLines(label, fontSize, frame.width);
+  const lineCount = labelLineCount + countLines(caption, fontSize, frame.width);
+  const hasRoomForIcon = lineCount * lineHeight + ICON_HEIGHT + PADDING <= frame.height;
+  const textProps = { variant: textVariant, align: 'center', allowFontScaling: false };
+
+  return (
+    <TapArea
+      aria-label={accessibilityLabel ?? [label, caption].filter(Boolean).join(', ')}
+      accessibilityHint={accessibilityHint}
+      onPress={onPress}
+      isDisabled={isDisabled || isScreenDisabled}
+      onDisabledPress={isScreenDisabled ? undefined : onDisabledPress}
+      testID={testID}
+      style={[styles.button, frame, styles[variant], isDisabled && styles.disabled]}
+    >
+      {hasRoomForIcon && <View style={isDisabled && styles.disabledIcon}>{icon}</View>}
+      <AppText {...textProps} isSecondary={isDisabled}>
+        {label}
+      </AppText>
+      {caption ? (
+        <AppText
+          {...textProps}
+          color={isDisabled ? scopeColors.textSecondary : scopeColors.primaryText}
+          numberOfLines={Math.max(maxLineCount - labelLineCount, 1)}
+        >
+          {caption}
+        </AppText>
+      ) : null}
+      {isHighlighted && <Highlight borderRadius={radii.sm} controlTestID={testID} />}
+    </TapArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: PADDING,
+    borderRadius: radii.sm,
+    backgroundColor: scopeColors.surface,
+  },
+  outline: {
+    borderWidth: 1,
+    borderColor: scopeColors.borderStrong,
+    backgroundColor: scopeColors.background,
+  },
+  primary: { backgroundColor: scopeColors.primary },
+  disabled: { backgroundColor: scopeColors.surfaceMuted },
+  disabledIcon: { opacity: DISABLED_ICON_OPACITY },
+});

@@ -1,0 +1,41 @@
+import { spacing, TABLET_BREAKPOINT } from '../../../constants/theme';
+import { layOutLandscapePhone, layOutLandscapeTablet } from './landscapeLayouts';
+import { layOutPhone, layOutShortPhone, layOutTablet } from './portraitLayouts';
+import { insetRectangle } from './rectangles';
+
+const COMPACT_BREAKPOINT = 700;
+const MARGINS = { compact: spacing.xs, phone: spacing.sm, tablet: spacing.lg };
+
+function chooseLayout(area, { isLandscape, isTablet }, hasTools) {
+  if (isLandscape) return (isTablet ? layOutLandscapeTablet : layOutLandscapePhone)(area, hasTools);
+  if (isTablet) return layOutTablet(area, hasTools);
+  const tall = layOutPhone(area, hasTools);
+  const short = layOutShortPhone(area, hasTools);
+  return short.view.width > tall.view.width && area.height < COMPACT_BREAKPOINT ? short : tall;
+}
+
+/**
+ * Lays out a scope screen in a window of `width` by `height` points with safe-area `insets`.
+ * Returns `isLandscape`, `isTablet`, `isCompact` and the rectangles `header`, `view`, `status`,
+ * `map`, `pad`, `ring`, `advance`, `withdraw` and `rail` (null without tools).
+ */
+export function computeScopeLayout({ width, height, insets, hasTools }) {
+  const traits = {
+    isLandscape: width > height,
+    isTablet: Math.min(width, height) >= TABLET_BREAKPOINT,
+    isCompact: Math.max(width, height) < COMPACT_BREAKPOINT,
+  };
+  const phoneMargin = traits.isCompact ? MARGINS.compact : MARGINS.phone;
+  const margin = traits.isTablet ? MARGINS.tablet : phoneMargin;
+  // A notch or home indicator inset already separates the content from the edge.
+  const area = insetRectangle(
+    { left: 0, top: 0, width, height },
+    {
+      left: Math.max(insets.left, margin),
+      right: Math.max(insets.right, margin),
+      top: insets.top + margin / 2,
+      bottom: Math.max(insets.bottom, margin),
+    },
+  );
+  return { ...traits, ...chooseLayout(area, traits, hasTools) };
+}
