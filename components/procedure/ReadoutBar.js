@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_COUGH, SEVERE_COUGH } from '../../simulation/cough';
+import { SAFE_SPO2 } from '../../simulation/oxygenSaturation';
+import { MAX_SEDATION_GAUGE } from '../../simulation/sedation';
 import { formatDuration } from '../../utils/format';
 import useLayout from '../ui/useLayout';
 import ReadoutCell from './ReadoutCell';
 
-const MAX_COUGH = 100;
-const PUSH_BACK_COUGH = 70;
-const MAX_SEDATION = 5;
-const MIN_SAFE_SPO2 = 90;
 const NORMAL_SPO2 = 95;
 
 function getSpo2Tone(spo2) {
-  if (spo2 < MIN_SAFE_SPO2) return 'danger';
+  if (spo2 < SAFE_SPO2) return 'danger';
   return spo2 < NORMAL_SPO2 ? 'warning' : 'info';
 }
 
@@ -51,7 +50,7 @@ export default function ReadoutBar({
         testID="cough-level"
         label={t('procedure.readouts.cough')}
         value={cough}
-        tone={cough >= PUSH_BACK_COUGH ? 'danger' : 'warning'}
+        tone={cough >= SEVERE_COUGH ? 'danger' : 'warning'}
         fraction={cough / MAX_COUGH}
         flex={0.9}
         size={size}
@@ -60,9 +59,9 @@ export default function ReadoutBar({
         testID="sedation-level"
         label={t('procedure.readouts.sedation')}
         value={sedationGauge}
-        unit={`/${MAX_SEDATION}`}
+        unit={`/${MAX_SEDATION_GAUGE}`}
         tone="violet"
-        fraction={sedationLevel / MAX_SEDATION}
+        fraction={sedationLevel / MAX_SEDATION_GAUGE}
         size={size}
       />
       <ReadoutCell

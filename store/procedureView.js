@@ -1,0 +1,22 @@
+import { getEffects } from '../simulation/effects';
+import { getLesion } from '../simulation/lesion';
+import { getReadouts } from '../simulation/readouts';
+
+/** Returns what the endoscopic view and the knobs draw. Published on every frame. */
+export function createSnapshot(session) {
+  return {
+    scope: session.scope,
+    timeMs: session.elapsedMs,
+    lesion: getLesion(session.case),
+    effects: getEffects(session),
+  };
+}
+
+/** Returns what React components display. Published a few times a second. */
+export function getDisplayedState(session) {
+  return {
+    readouts: getReadouts(session),
+    visitedNodeIds: session.visitedNodeIds,
+    confirmedNodeIds: session.confirmedNodeIds,
+  };
+}
