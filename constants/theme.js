@@ -77,6 +77,7 @@ export const radii = { sm: 12, md: 16, lg: 24, pill: 999 };
 
 export const shadows = {
   control: '0 1px 3px rgba(15, 23, 42, 0.18)',
+  hero: '0 14px 44px rgba(37, 99, 235, 0.4)',
   panel: '0 12px 40px rgba(2, 6, 23, 0.28)',
 };
 
@@ -85,7 +86,9 @@ export const durationsMs = { short: 140, medium: 220 };
 export const fonts = { regular: 'NotoSansJP-Regular', bold: 'NotoSansJP-Bold' };
 
 export const typography = {
+  displayLarge: { fontFamily: fonts.bold, fontSize: 48, lineHeight: 60 },
   display: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44 },
+  displaySmall: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 32 },
   title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },
   figure: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
   heading: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 24 },

@@ -2,7 +2,7 @@ import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { ClipPath, Defs, Image, Polygon } from 'react-native-svg';
 
-const MASK_CORNER_CUT = 0.17;
+import { MASK_CORNER_CUT } from '../../simulation/lens';
 
 const NEAR = MASK_CORNER_CUT * 100;
 const FAR = 100 - NEAR;

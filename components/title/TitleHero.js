@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import AppText from '../ui/AppText';
+import { useColors } from '../ui/ColorScheme';
+import useLayout from '../ui/useLayout';
+
+const MIN_PICTURE_SIZE = 96;
+const MAX_PICTURE_SIZE = { phone: 300, tablet: 460 };
+
+/** The picture and the name. The picture takes the height that the rest of Title leaves free. */
+export default function TitleHero() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { isCompact, isShort, isTablet } = useLayout();
+  const [pictureSize, setPictureSize] = useState(0);
+  const isDense = isCompact || isShort;
+  const roomyVariant = isTablet ? 'displayLarge' : 'display';
+
+  function fitPicture({ nativeEvent: { layout } }) {
+    setPictureSize(Math.floor(Math.min(layout.width, layout.height)));
+  }
+
+  return (
+    <View style={[styles.hero, isDense && styles.denseHero]}>
+      <View
+        onLayout={fitPicture}
+        style={[styles.pictureArea, { maxHeight: MAX_PICTURE_SIZE[isTablet ? 'tablet' : 'phone'] }]}
+      >
+      </View>
+      <View>
+        <AppText
+          accessibilityRole="header"
+          variant={isDense ? 'displaySmall' : roomyVariant}
+          align="center"
+          maxFontSizeMultiplier={1}
+        >
+          {t('shell.title.wordmarkStart')}
+          <Text style={{ color: colors.primaryText }}>{t('shell.title.wordmarkEnd')}</Text>
+        </AppText>
+        <AppText variant={isDense ? 'caption' : 'body'} isSecondary align="center">
+          {t('common.appSubtitle')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  denseHero: { gap: spacing.sm },
+  pictureArea: {
+    flexGrow: 1,
+    minHeight: MIN_PICTURE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,35 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ROUTES } from '../constants/routes';
+import CaseSetupScreen from '../screens/CaseSetupScreen';
+import TitleScreen from '../screens/TitleScreen';
+import RouteFrame from './RouteFrame';
+import { getRouteOptions } from './routeOptions';
+
+const Stack = createNativeStackNavigator();
+
+const PROCEDURE_STATE = { index: 1, routes: [{ name: ROUTES.title }, { name: ROUTES.procedure }] };
+
+function renderRouteFrame({ route, children }) {
+  return <RouteFrame routeName={route.name}>{children}</RouteFrame>;
+}
+
+export default function RootStack({ shouldOpenProcedure }) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <NavigationContainer
+      initialState={shouldOpenProcedure ? PROCEDURE_STATE : undefined}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenLayout={renderRouteFrame}
+        screenOptions={({ route }) => getRouteOptions(route.name, isMotionReduced)}
+      >
+        <Stack.Screen name={ROUTES.title} component={TitleScreen} />
+        <Stack.Screen name={ROUTES.caseSetup} component={CaseSetupScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import DisclaimerDialog from '../components/title/DisclaimerDialog';
+import LanguageToggle from '../components/title/LanguageToggle';
+import TitleHero from '../components/title/TitleHero';
+import TitleMenu from '../components/title/TitleMenu';
+import AppText from '../components/ui/AppText';
+import Screen from '../components/ui/Screen';
+import useLayout from '../components/ui/useLayout';
+import { spacing } from '../constants/theme';
+
+export default function TitleScreen() {
+  const { t } = useTranslation();
+  const { isLandscape, isCompact } = useLayout();
+
+  const footnote = (
+    <AppText variant={isCompact ? 'micro' : 'caption'} isSecondary align="center">
+      {t('shell.title.footnote')}
+    </AppText>
+  );
+  return (
+    <Screen testID="title-screen">
+      {isLandscape ? (
+        <View style={styles.columns}>
+          <View style={styles.heroColumn}>
+            <TitleHero />
+            {footnote}
+          </View>
+          <View style={styles.menuColumn}>
+            <LanguageToggle />
+            <View style={styles.centred}>
+              <TitleMenu />
+            </View>
+          </View>
+        </View>
+      ) : (
+        <>
+          <LanguageToggle style={isCompact && styles.floatingToggle} />
+          <TitleHero />
+          <TitleMenu />
+          {footnote}
+        </>
+      )}
+      <DisclaimerDialog />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexGrow: 1, flexDirection: 'row', gap: spacing.xl },
+  heroColumn: { flex: 5, gap: spacing.sm },
+  menuColumn: { flex: 6, gap: spacing.sm },
+  centred: { flexGrow: 1, justifyContent: 'center' },
+  floatingToggle: {},
+});
