@@ -99,6 +99,11 @@ function createLesion(caseSpec) {
   };
 }
 
+/** Returns the point halfway between the lesion's base and its top. */
+export function getLesionMiddle(lesion) {
+  return vec3.scaleAndAdd([], lesion.center, lesion.normal, lesion.heightMm / 2);
+}
+
 /** Returns the lesion of `caseSpec`. The same `caseSpec` object gives the same lesion object. */
 export function getLesion(caseSpec) {
   if (!lesionsByCaseSpec.has(caseSpec)) lesionsByCaseSpec.set(caseSpec, createLesion(caseSpec));

@@ -10,6 +10,8 @@ import { getViewOrientation } from './scopeOrientation';
 export const MAX_ANGULATION_DEG = 180;
 
 const BASE_ROLLS_DEG = { head: 0, facing: 180 };
+/** The carina's ridge lies left of the tracheal axis. The start pose is in line with it. */
+const START_OFFSET_X_MM = -1.8;
 const SLOW_HOLD_DURATION_MS = 1000;
 const SLOW_SPEED_MM_PER_S = 5;
 const FAST_SPEED_MM_PER_S = 15;
@@ -44,11 +46,22 @@ export function createScopeAt(
 /** Creates the start pose: in the pharynx, looking at the larynx. */
 export function createScope({ operatorPosition } = {}) {
   const depthMm = getNode('TRACHEA').entranceDepthMm - LARYNX_VIEW_DISTANCE_MM;
-  return createScopeAt('LARYNX', depthMm, { operatorPosition });
+  const scope = createScopeAt('LARYNX', depthMm, { operatorPosition });
+  scope.position[0] += START_OFFSET_X_MM;
+  return scope;
 }
 
 export function getCamera(scope) {
   return { position: scope.position, orientation: getViewOrientation(scope), nodeId: scope.nodeId };
+}
+
+export function steerScope(scope, rotationDeltaDeg, angulationDeltaDeg) {
+  scope.rotationDeg = wrapDegrees(scope.rotationDeg + rotationDeltaDeg);
+  scope.angulationDeg = clamp(
+    scope.angulationDeg + angulationDeltaDeg,
+    -MAX_ANGULATION_DEG,
+    MAX_ANGULATION_DEG,
+  );
 }
 
 /** Returns the distance covered in the first `heldMs` of a hold. */
@@ -76,12 +89,7 @@ function updateHold(scope, motion, deltaMs) {
  */
 export function stepScope(scope, input, deltaMs, spheres) {
   const { motion = null, rotationDeltaDeg = 0, angulationDeltaDeg = 0 } = input;
-  scope.rotationDeg = wrapDegrees(scope.rotationDeg + rotationDeltaDeg);
-  scope.angulationDeg = clamp(
-    scope.angulationDeg + angulationDeltaDeg,
-    -MAX_ANGULATION_DEG,
-    MAX_ANGULATION_DEG,
-  );
+  steerScope(scope, rotationDeltaDeg, angulationDeltaDeg);
   const distanceMm = updateHold(scope, motion, deltaMs);
   if (motion === 'advance') return advanceTip(scope, distanceMm, spheres);
   if (motion === 'withdraw') withdrawTip(scope, distanceMm, spheres);

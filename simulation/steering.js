@@ -3,6 +3,7 @@ import { vec3 } from 'gl-matrix';
 import { computeWallDistance, hasLineOfSight } from '../airway/distanceField';
 import { isOnRoute } from '../airway/tree';
 import { assessBiopsy } from './biopsy';
+import { getLesionMiddle } from './lesion';
 import { computeAimPoint, findNextNodeId, hasArrivedAt, locateOnRoute } from './navigation';
 import { getViewDirection } from './scopeOrientation';
 import { computeSteering } from './steeringAim';
@@ -10,8 +11,8 @@ import { computeSteering } from './steeringAim';
 export { computeSteering };
 
 // Advancing starts below the first error and continues up to the second, so advice does not flicker.
-const START_ERROR_DEG = 10;
-const STOP_ERROR_DEG = 20;
+const START_ERROR_DEG = 12;
+const STOP_ERROR_DEG = 22;
 
 /** Advancing stops when the wall is within `SAFE_CLEARANCE_MM` of the point this far ahead. */
 const PROBE_DISTANCE_MM = 0.8;
@@ -76,7 +77,7 @@ export function planMove(scope, targetNodeId, lesion) {
 
 /** Returns the lesion's middle if the forceps could hit it from the tip's position, otherwise null. */
 function findBiopsyTarget(scope, lesion) {
-  const target = vec3.scaleAndAdd([], lesion.center, lesion.normal, lesion.heightMm / 2);
+  const target = getLesionMiddle(lesion);
   const maxDistanceMm = BIOPSY_RANGE_MM + (scope.heldMotion === 'advance' ? 0 : RANGE_SLACK_MM);
   const isInRange = vec3.distance(scope.position, target) <= maxDistanceMm;
   return isInRange && hasLineOfSight(scope.position, target, scope.nodeId) ? target : null;

@@ -2,19 +2,20 @@ import { vec3 } from 'gl-matrix';
 
 import { toDegrees, toRadians, wrapDegrees } from '../utils/math';
 import { getViewDirection, toShaftAxes } from './scopeOrientation';
+import { getRollInside } from './workingRoll';
 
 /** A target this near the bending plane needs no rotation. */
-const SIDEWAYS_TOLERANCE_DEG = 4;
+const SIDEWAYS_TOLERANCE_DEG = 8;
 
 // Costs of a correction, in degrees of rotation. The weights are below 1, so following either part
 // of the advice makes that advice cheaper than its alternative, and it never flips midway.
 const ANGULATION_WEIGHT = 0.5;
-const WRIST_TWIST_WEIGHT = 0.15;
+const OFF_WORKING_ROLL_WEIGHT = 0.8;
 /** Operators roll toward a target and bend up, unless bending down saves this much rotation. */
-const DOWNWARD_BEND_COST_DEG = 35;
+const DOWNWARD_BEND_COST_DEG = 50;
 
 /** Returns the correction that reaches a target by bending up (`bendSign` 1) or down (-1). */
-function createCorrection(scope, { polarRad, azimuthDeg }, bendSign) {
+function createCorrection(scope, { polarRad, azimuthDeg, offWorkingRollDeg }, bendSign) {
   const fullRotationDeg = wrapDegrees(bendSign > 0 ? azimuthDeg : azimuthDeg + 180);
   const toleranceRatio = Math.sin(toRadians(SIDEWAYS_TOLERANCE_DEG)) / Math.sin(polarRad);
   const slackDeg = toleranceRatio >= 1 ? 180 : toDegrees(Math.asin(toleranceRatio));
@@ -24,9 +25,9 @@ function createCorrection(scope, { polarRad, azimuthDeg }, bendSign) {
   const angulationDeltaDeg =
     toDegrees(Math.atan2(upward, Math.cos(polarRad))) - scope.angulationDeg;
   const cost =
-    Math.abs(rotationDeltaDeg) +
+    Math.abs(fullRotationDeg) +
     ANGULATION_WEIGHT * Math.abs(angulationDeltaDeg) +
-    WRIST_TWIST_WEIGHT * Math.abs(wrapDegrees(scope.rotationDeg + rotationDeltaDeg)) +
+    OFF_WORKING_ROLL_WEIGHT * Math.abs(wrapDegrees(offWorkingRollDeg + fullRotationDeg)) +
     (bendSign < 0 ? DOWNWARD_BEND_COST_DEG : 0);
   return { rotationDeltaDeg, angulationDeltaDeg, cost };
 }
@@ -41,6 +42,7 @@ export function computeSteering(scope, targetPoint) {
   const target = {
     polarRad: Math.atan2(Math.hypot(right, up), -backward),
     azimuthDeg: toDegrees(Math.atan2(right, up)),
+    offWorkingRollDeg: scope.rotationDeg - getRollInside(scope.nodeId),
   };
   const upward = createCorrection(scope, target, 1);
   const downward = createCorrection(scope, target, -1);
