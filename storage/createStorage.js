@@ -1,6 +1,7 @@
 import { RECORD_KINDS } from './keys';
 import { QUIZ_RECORD_SCHEMA } from './schemas/quiz';
 import { createSettingsRecordSchema } from './schemas/settings';
+import { createSessionRepository } from './sessionRepository';
 import { createSingletonRepository } from './singletonRepository';
 import { createWriteQueue } from './writeQueue';
 
@@ -19,6 +20,7 @@ export function createStorage(dependencies, { onUnreadable, onFailureChange }) {
   return {
     settings: createSingletonRepository(context, RECORD_KINDS.settings, settingsRecordSchema),
     quiz: createSingletonRepository(context, RECORD_KINDS.quiz, QUIZ_RECORD_SCHEMA),
+    sessions: createSessionRepository(context),
     retryFailedWrites: writeQueue.retryFailedJobs,
 
     listKeys: () =>

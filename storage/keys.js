@@ -17,3 +17,7 @@ export function filterIds(keys, kind) {
   const prefix = createKey(kind, '');
   return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 }
+
+export function filterKeys(keys, kind) {
+  return filterIds(keys, kind).map((id) => createKey(kind, id));
+}

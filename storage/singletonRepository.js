@@ -1,4 +1,4 @@
-import { createKey, filterIds } from './keys';
+import { createKey, filterIds, filterKeys } from './keys';
 import { encodeRecord, readRecord } from './records';
 
 /**
@@ -29,6 +29,13 @@ export function createSingletonRepository(context, kind, schema) {
       const text = encodeRecord(data);
       return writeQueue.enqueueJob(kind, () =>
         keyValueStore.setItem(createKey(kind, activeId), text),
+      );
+    },
+
+    /** Removes every record of `kind`, unreadable ones included. */
+    clear() {
+      return writeQueue.enqueueJob(kind, async () =>
+        keyValueStore.multiRemove(filterKeys(await keyValueStore.getAllKeys(), kind)),
       );
     },
   };

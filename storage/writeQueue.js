@@ -32,7 +32,7 @@ export function createWriteQueue({ clock, onFailureChange }) {
       if (pendingJobs.get(subject) === job) pendingJobs.delete(subject);
       failedSubjects.delete(subject);
     } catch {
-      failedSubjects.add(subject);
+      if (pendingJobs.has(subject)) failedSubjects.add(subject);
     }
     publishStatus();
   }
@@ -50,5 +50,13 @@ export function createWriteQueue({ clock, onFailureChange }) {
     return tail;
   }
 
-  return { enqueueJob, retryFailedJobs };
+  /** Drops the pending jobs whose subject satisfies `predicate`. A running job still completes. */
+  function discardJobs(predicate) {
+    for (const subject of [...pendingJobs.keys()].filter(predicate)) {
+      pendingJobs.delete(subject);
+      failedSubjects.delete(subject);
+    }
+  }
+
+  return { enqueueJob, retryFailedJobs, discardJobs };
 }

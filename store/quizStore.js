@@ -22,5 +22,10 @@ export function createQuizStore({ storage }) {
       set({ progress: { ...progress, [nodeId]: nodeProgress } });
       storage.quiz.save(get().progress);
     },
+
+    clearProgress() {
+      set({ progress: {} });
+      return storage.quiz.clear();
+    },
   }));
 }

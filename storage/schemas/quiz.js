@@ -1,9 +1,8 @@
 import * as v from 'valibot';
 
 import { createRecordSchema } from '../records';
-
-const COUNT = v.pipe(v.number(), v.integer(), v.minValue(0));
+import { COUNT, NODE_ID } from './fields';
 
 export const QUIZ_RECORD_SCHEMA = createRecordSchema(
-  v.record(v.string(), v.object({ correctCount: COUNT, missCount: COUNT, streak: COUNT })),
+  v.record(NODE_ID, v.object({ correctCount: COUNT, missCount: COUNT, streak: COUNT })),
 );

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
+import { LANGUAGES } from '../../locales/i18n';
 import { createRecordSchema } from '../records';
 
-export const LANGUAGES = ['ja', 'en'];
 export const LEVER_DIRECTIONS = ['direct', 'lever'];
 export const OPERATOR_POSITIONS = ['head', 'facing'];
 export const SENSITIVITY_RANGE = { minimum: 0.5, maximum: 2, step: 0.1 };
