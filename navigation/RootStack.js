@@ -4,6 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { ROUTES } from '../constants/routes';
 import CaseSetupScreen from '../screens/CaseSetupScreen';
+import HistoryScreen from '../screens/HistoryScreen';
+import SettingsScreen from '../screens/SettingsScreen';
 import TitleScreen from '../screens/TitleScreen';
 import RouteFrame from './RouteFrame';
 import { getRouteOptions } from './routeOptions';
@@ -29,6 +31,8 @@ export default function RootStack({ shouldOpenProcedure }) {
       >
         <Stack.Screen name={ROUTES.title} component={TitleScreen} />
         <Stack.Screen name={ROUTES.caseSetup} component={CaseSetupScreen} />
+        <Stack.Screen name={ROUTES.history} component={HistoryScreen} />
+        <Stack.Screen name={ROUTES.settings} component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,0 +1,62 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import HistoryContent from '../components/history/HistoryContent';
+import StorageWarnings from '../components/storage/StorageWarnings';
+import Screen from '../components/ui/Screen';
+import StateMessage from '../components/ui/StateMessage';
+import { ROUTES } from '../constants/routes';
+import { lightColors } from '../constants/theme';
+import { useHistory } from '../store/StoreProvider';
+
+export default function HistoryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const isLoaded = useHistory((history) => history.isLoaded);
+  const summaries = useHistory((history) => history.summaries);
+  const hasRuns = isLoaded && summaries.length > 0;
+
+  const openRun = useCallback(
+    (summary) => navigation.navigate(ROUTES.results, { runId: summary.id, isReadOnly: true }),
+    [navigation],
+  );
+
+  return (
+    <Screen
+      testID="history-screen"
+      title={t('history.title')}
+      subtitle={hasRuns ? t('history.runCount', { count: summaries.length }) : undefined}
+      onBack={navigation.goBack}
+      isScrollable={!hasRuns}
+    >
+      {!isLoaded && (
+        <ActivityIndicator
+          accessibilityLabel={t('common.loading')}
+          size="large"
+          color={lightColors.primary}
+          style={styles.spinner}
+        />
+      )}
+      {hasRuns && <HistoryContent summaries={summaries} onOpen={openRun} />}
+      {isLoaded && !hasRuns && (
+        <>
+          <StorageWarnings />
+          <StateMessage
+            icon="trending-up"
+            title={t('history.empty.title')}
+            message={t('history.empty.message')}
+            action={{
+              label: t('common.startCase'),
+              icon: 'play',
+              onPress: () => navigation.navigate(ROUTES.caseSetup),
+            }}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { flexGrow: 1 },
+});
