@@ -1,0 +1,48 @@
+const { defineConfig } = require('@playwright/test');
+const which = require('which');
+
+const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const BUILD_DIRECTORY = 'build/web';
+const port = Number(process.env.E2E_PORT ?? 8190);
+// Set E2E_BASE_URL to test a server that is already running, such as that of `npm run dev`.
+const externalUrl = process.env.E2E_BASE_URL;
+
+function findBrowser() {
+  const executablePath = BROWSER_COMMANDS.map((name) => which.sync(name, { nothrow: true })).find(
+    Boolean,
+  );
+  if (executablePath) return executablePath;
+  throw new Error(`The end-to-end tests need one of ${BROWSER_COMMANDS.join(', ')} on PATH.`);
+}
+
+module.exports = defineConfig({
+  testDir: 'test/e2e',
+  testMatch: '**/*.spec.js',
+  // Chromium draws the endoscopic view on the CPU, and one page keeps two cores busy.
+  workers: 1,
+  timeout: 300000,
+  expect: { timeout: 20000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    baseURL: externalUrl ?? `http://127.0.0.1:${port}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-GB',
+    actionTimeout: 30000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findBrowser() },
+  },
+  webServer: externalUrl
+    ? undefined
+    : {
+        command: [
+          `npx expo export --platform web --output-dir ${BUILD_DIRECTORY}`,
+          `npx tsx test/e2e/support/serveBuild.js ${BUILD_DIRECTORY} ${port}`,
+        ].join(' && '),
+        url: `http://127.0.0.1:${port}`,
+        env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+        timeout: 600000,
+      },
+});
