@@ -8,6 +8,7 @@ import ErrorBoundary from './components/launch/ErrorBoundary';
 import LanguageProvider from './components/launch/LanguageProvider';
 import ModelErrorScreen from './components/launch/ModelErrorScreen';
 import useLaunch from './components/launch/useLaunch';
+import StorageNotice from './components/storage/StorageNotice';
 import RootStack from './navigation/RootStack';
 import StoreProvider from './store/StoreProvider';
 
@@ -33,6 +34,7 @@ export default function App(dependencies) {
                 {(shouldOpenProcedure) => (
                   <>
                     <RootStack shouldOpenProcedure={shouldOpenProcedure} />
+                    <StorageNotice />
                   </>
                 )}
               </ErrorBoundary>

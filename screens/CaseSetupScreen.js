@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import useOpenProcedure from '../components/procedure/useOpenProcedure';
@@ -22,7 +22,6 @@ export default function CaseSetupScreen({ navigation }) {
   const labelsDefault = useSettings((state) => state.labelsDefault);
   const hasCompletedRun = useHistory(selectHasCompletedRun);
   const [choices, setChoices] = useState({});
-  const hasBegunRef = useRef(false);
 
   // Defaults are merged on each render, because the history may load after this screen opens.
   const options = {
@@ -34,8 +33,6 @@ export default function CaseSetupScreen({ navigation }) {
   const createSetter = (name) => (value) => setChoices({ ...choices, [name]: value });
 
   function handleBegin() {
-    if (hasBegunRef.current) return;
-    hasBegunRef.current = true;
     beginCase(options);
     openProcedure();
   }

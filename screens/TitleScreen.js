@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import ResumePrompt from '../components/procedure/ResumePrompt';
 import DisclaimerDialog from '../components/title/DisclaimerDialog';
 import LanguageToggle from '../components/title/LanguageToggle';
 import TitleHero from '../components/title/TitleHero';
@@ -43,6 +44,7 @@ export default function TitleScreen() {
         </>
       )}
       <DisclaimerDialog />
+      <ResumePrompt />
     </Screen>
   );
 }

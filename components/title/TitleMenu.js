@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { ROUTES } from '../../constants/routes';
 import { spacing } from '../../constants/theme';
+import { useProcedure } from '../../store/StoreProvider';
 import useOpenProcedure from '../procedure/useOpenProcedure';
 import Button from '../ui/Button';
 import useLayout from '../ui/useLayout';
 import MenuTile from './MenuTile';
+import useHistoryCaption from './useHistoryCaption';
 
 const TILE_ROWS = [
   [
@@ -25,9 +27,9 @@ export default function TitleMenu() {
   const navigation = useNavigation();
   const openProcedure = useOpenProcedure();
   const { isCompact, isShort } = useLayout();
-  const captions = {};
+  const captions = { history: useHistoryCaption() };
   // Title is reached with a running case only from the crash screen.
-  const hasRunningCase = false;
+  const hasRunningCase = useProcedure((state) => state.sessionId !== null);
   const gap = isCompact || isShort ? spacing.sm : spacing.md;
 
   return (
