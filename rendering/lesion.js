@@ -1,0 +1,67 @@
+import { vec3 } from 'gl-matrix';
+import { SphereGeometry } from 'three';
+
+import { getNode } from '../airway/tree';
+import { createMaterial, createMesh, createUniforms } from './meshFactory';
+import { LESION_FRAGMENT_SHADER, LESION_VERTEX_SHADER, MAX_SPHERE_COUNT } from './shaders/lesion';
+
+const BLEED_SPREAD_RADII = 0.8;
+
+const APPEARANCES = {
+  polypoid: { lesionColor: [0.86, 0.25, 0.22], mottling: 0.75, lobulation: 0.035 },
+  nodular: { lesionColor: [0.93, 0.43, 0.33], mottling: 0.85, lobulation: 0.11 },
+  pale: { lesionColor: [1.0, 0.8, 0.56], mottling: 0.55, lobulation: 0.08 },
+};
+
+/** The mass, and the uniforms through which it reddens and bleeds onto the wall. */
+export function createLesion(sharedUniforms) {
+  const uniforms = {
+    ...sharedUniforms,
+    ...createUniforms({
+      spheres: new Float32Array(4 * MAX_SPHERE_COUNT),
+      lesionNormal: [0, 0, 1],
+      ...APPEARANCES.polypoid,
+    }),
+  };
+  const material = createMaterial({
+    uniforms,
+    vertexShader: LESION_VERTEX_SHADER,
+    fragmentShader: LESION_FRAGMENT_SHADER,
+  });
+  const object = createMesh(new SphereGeometry(1, 52, 36), material);
+  let currentLesion = null;
+
+  function setLesion(lesion) {
+    currentLesion = lesion;
+    uniforms.lesionBase.value = lesion ? [...lesion.center, lesion.radiusMm] : [0, 0, 0, 0];
+    if (!lesion) return;
+    uniforms.spheres.value
+      .fill(0)
+      .set(lesion.spheres.flatMap(({ center, radiusMm }) => [...center, radiusMm]));
+    uniforms.lesionNormal.value = lesion.normal;
+    Object.entries(APPEARANCES[lesion.form]).forEach(([name, value]) => {
+      uniforms[name].value = value;
+    });
+  }
+
+  function updateBleed(bleeding) {
+    const bleed = uniforms.bleed.value;
+    bleed[3] = currentLesion ? bleeding * BLEED_SPREAD_RADII * currentLesion.radiusMm : 0;
+    if (bleed[3] === 0) return;
+    // The bite is on the side that faces the scope.
+    const { center, radiusMm } = currentLesion.spheres[0];
+    const { axis } = getNode(currentLesion.nodeId).opening;
+    const direction = vec3.normalize([], vec3.subtract([], currentLesion.normal, axis));
+    vec3.scaleAndAdd(bleed, center, direction, radiusMm);
+  }
+
+  return {
+    object,
+    update({ camera, lesion, effects }) {
+      if (lesion !== currentLesion) setLesion(lesion);
+      object.visible =
+        Boolean(lesion) && getNode(camera.nodeId).neighbors.includes(getNode(lesion.nodeId));
+      updateBleed(effects.bleeding ?? 0);
+    },
+  };
+}

@@ -1,0 +1,157 @@
+import {
+  ADDUCTION_RANGE_MM,
+  CURVATURE_RANGE_PER_MM,
+  MESH_CENTER,
+  POSITION_RANGE_MM,
+  RADIUS_RANGE_MM,
+  RING_COUNT_RANGE,
+} from '../vertexFormat';
+import { declareConstants, HEADER } from './glsl';
+import { LIGHTING } from './lighting';
+import { TISSUE } from './tissue';
+
+export const WALL_VERTEX_SHADER = /* glsl */ `
+${HEADER}
+${declareConstants({ ADDUCTION_RANGE_MM, CURVATURE_RANGE_PER_MM, MESH_CENTER, POSITION_RANGE_MM, RADIUS_RANGE_MM, RING_COUNT_RANGE })}
+uniform mat4 projectionMatrix;
+uniform mat4 viewMatrix;
+uniform vec3 cameraPosition;
+uniform vec3 larynxRight;
+uniform float narrowing;
+uniform float cordClosure;
+uniform vec4 lesionBase;
+
+in vec4 packedPosition;
+in vec4 packedNormal;
+in vec4 packedAxis;
+in vec4 packedWall;
+in vec4 packedLarynx;
+
+out vec4 vPosition; // w: cartilage rings counted from the pharynx
+out vec4 vNormal;   // w: curvature
+out vec4 vAxis;     // w: lumen radius
+out vec4 vWall;
+out vec3 vLarynx;
+
+void main() {
+  vec3 position = MESH_CENTER + packedPosition.xyz * POSITION_RANGE_MM;
+  float radiusMm = packedAxis.w * RADIUS_RANGE_MM;
+  vPosition = vec4(position, packedPosition.w * RING_COUNT_RANGE);
+  vNormal = vec4(packedNormal.xyz, packedNormal.w * CURVATURE_RANGE_PER_MM);
+  vAxis = vec4(packedAxis.xyz, radiusMm);
+  vWall = packedWall;
+  vLarynx = packedLarynx.xyz;
+
+  // The membrane moves most. Spurs and the wall under a lesion keep still.
+  float membrane = packedWall.z * smoothstep(0.45, 1.0, packedWall.y) * (1.0 - packedLarynx.x);
+  float compliance = (0.07 + 0.3 * membrane) * (1.0 - smoothstep(0.0, 0.3, packedNormal.w));
+  compliance *= smoothstep(lesionBase.w, lesionBase.w + 3.0, distance(position, lesionBase.xyz));
+  vec3 motion = packedNormal.xyz * radiusMm * compliance * narrowing
+              + larynxRight * packedLarynx.w * ADDUCTION_RANGE_MM * cordClosure;
+
+  // A vertex covers less than half of its distance to the camera, so the wall never reaches it.
+  float limitMm = 0.45 * max(distance(position, cameraPosition) - 0.6, 0.0);
+  motion *= limitMm / max(length(vec2(limitMm, length(motion))), 1e-4);
+  gl_Position = projectionMatrix * viewMatrix * vec4(position + motion, 1.0);
+}
+`;
+
+export const WALL_FRAGMENT_SHADER = /* glsl */ `
+${HEADER}
+${LIGHTING}
+${TISSUE}
+uniform sampler2D reliefMap;
+// xyz: where the lesion meets the wall, w: the radius of its base.
+uniform vec4 lesionBase;
+
+in vec4 vPosition;
+in vec4 vNormal;
+in vec4 vAxis;
+in vec4 vWall;
+in vec3 vLarynx;
+out vec4 fragmentColor;
+
+const float COARSE_TILE_MM = 27.0;
+const float FINE_TILE_MM = 9.5;
+const float RINGS_PER_TILE = 8.0;
+
+const vec3 MUCOSA_RED = vec3(0.74, 0.185, 0.135);
+const vec3 MUCOSA_SALMON = vec3(0.84, 0.315, 0.215);
+const vec3 CARTILAGE_COLOR = vec3(0.92, 0.53, 0.37);
+const vec3 SPUR_COLOR = vec3(0.95, 0.58, 0.45);
+const vec3 LARYNX_COLOR = vec3(0.80, 0.235, 0.195);
+const vec3 EPIGLOTTIS_COLOR = vec3(0.90, 0.47, 0.27);
+const vec3 CORD_COLOR = vec3(1.25, 1.05, 0.88);
+
+// Height (0 to 1), slope and strength of the cartilage rings (x) and longitudinal folds (y).
+struct Relief {
+  vec2 height;
+  vec2 slope;
+  vec2 strength;
+};
+
+Relief getRelief(float blotch, float spur) {
+  float bearingLength = length(vWall.xy);
+  float angle = atan(vWall.x, vWall.y + 1e-5);
+  vec2 coordinate = vec2(angle / TURN, vPosition.w / RINGS_PER_TILE) + (blotch - 0.5) * vec2(0.012, 0.02);
+  vec4 texel = textureLod(reliefMap, coordinate, 0.0);
+
+  float largeAirway = smoothstep(2.6, 7.5, vAxis.w);
+  float posterior = smoothstep(0.55, 0.80, vWall.y + 0.25 * (blotch - 0.5));
+  float membrane = vWall.z * posterior;
+  float rings = (1.0 - posterior * max(vWall.z, 0.7)) * mix(0.26, 1.0, largeAirway);
+  float folds = max(membrane, (1.0 - largeAirway) * (0.22 + 0.5 * posterior));
+
+  // Both fade where airways merge, and before they become finer than a pixel.
+  vec2 pixelSize = vec2(fwidth(vPosition.w), 5.4 * length(fwidth(vWall.xy)));
+  vec2 strength = vec2(rings, folds * smoothstep(0.6, 0.95, bearingLength));
+  strength *= (1.0 - smoothstep(0.15, 0.55, pixelSize)) * (1.0 - spur) * (1.0 - vLarynx.x);
+  return Relief(texel.rb, texel.ga - 0.5, strength);
+}
+
+vec3 getAlbedo(vec4 coarse, vec4 fine, Relief relief, float spur) {
+  float blotch = mix(coarse.g, fine.g, 0.35);
+  vec3 albedo = mix(MUCOSA_RED, MUCOSA_SALMON, smoothstep(0.2, 0.72, blotch));
+  albedo = mix(albedo, LARYNX_COLOR * (0.75 + 0.5 * blotch), 0.75 * vLarynx.x);
+  float cartilage = relief.strength.x * relief.height.x * relief.height.x;
+  albedo = mix(albedo, CARTILAGE_COLOR, 0.62 * cartilage + 0.42 * relief.strength.y * relief.height.y);
+  albedo = mix(albedo, SPUR_COLOR, spur * (0.62 - 0.4 * vLarynx.x));
+  albedo = mix(albedo, EPIGLOTTIS_COLOR, 0.7 * vLarynx.z);
+
+  float coarseShare = mix(0.45, 0.95, smoothstep(2.5, 7.0, vAxis.w));
+  float vessels = (coarseShare * coarse.r + 0.55 * fine.r) * (1.55 - 1.6 * coarse.g);
+  vessels *= (1.0 - 0.6 * cartilage) * (1.0 - 0.55 * spur) * (1.0 - 0.35 * vLarynx.x + 0.6 * vLarynx.z);
+  albedo = mix(albedo, VESSEL_COLOR, clamp(0.85 * vessels, 0.0, 0.8));
+  albedo = mix(albedo, CORD_COLOR, vLarynx.y * (0.95 - 0.35 * fine.r));
+
+  float lesionDistance = distance(vPosition.xyz, lesionBase.xyz) / max(lesionBase.w, 1e-3);
+  return mix(albedo, INFLAMED_COLOR, 0.75 * (1.0 - smoothstep(0.9, 1.3 + 1.4 * fine.g, lesionDistance)));
+}
+
+void main() {
+  vec3 position = vPosition.xyz;
+  vec3 normal = normalize(vNormal.xyz);
+  vec3 weights = getProjectionWeights(normal);
+  vec4 coarse = sampleDetail(position / COARSE_TILE_MM, weights);
+  vec4 fine = sampleDetail(position.zxy / FINE_TILE_MM, weights.zxy);
+  float spur = smoothstep(0.15, 1.1, vNormal.w);
+  Relief relief = getRelief(coarse.g, spur);
+
+  vec3 around = cross(normal, vAxis.xyz);
+  vec3 along = cross(around, normal);
+  vec2 slope = relief.slope * relief.strength * vec2(1.15, 0.95);
+  vec3 unevenness = vec3(coarse.ba - 0.5, fine.b - 0.5);
+  normal = normalize(normal - along * slope.x - around * slope.y + 0.16 * unevenness);
+
+  float blood = getBloodCover(position, coarse.g);
+  vec3 albedo = mix(getAlbedo(coarse, fine, relief, spur), BLOOD_COLOR, 0.94 * blood);
+  float hollow = smoothstep(-0.1, -1.2, vNormal.w) + 0.3 * relief.strength.x * (1.0 - relief.height.x);
+  albedo *= 1.0 - hollow * vec3(0.42, 0.58, 0.58);
+
+  Light light = getLight(position);
+  light.intensity *= vWall.w;
+  vec3 filmNormal = normalize(normal + 0.55 * unevenness + 0.75 * (fine.abg - 0.5));
+  float wetness = smoothstep(0.36, 0.6, fine.g + 0.2 * spur + 0.3 * blood);
+  fragmentColor = encodeColor(shadeTissue(albedo, normal, light) + shadeFilm(filmNormal, wetness, light));
+}
+`;

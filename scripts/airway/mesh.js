@@ -1,0 +1,105 @@
+import { MeshoptSimplifier } from 'meshoptimizer';
+
+import { computeGradient } from '../../airway/lumen';
+import { getNode } from '../../airway/tree';
+import {
+  ADDUCTION_RANGE_MM,
+  CURVATURE_RANGE_PER_MM,
+  MESH_CENTER,
+  POSITION_RANGE_MM,
+  RADIUS_RANGE_MM,
+  RING_COUNT_RANGE,
+  VERTEX_ATTRIBUTES,
+} from '../../rendering/vertexFormat';
+import { clamp } from '../../utils/math';
+import { findVisibleChunks, splitIntoChunks } from './chunks';
+import { extractSurface } from './surfaceNets';
+import { sampleWall } from './wallSample';
+import { createWholeField } from './wholeField';
+
+const CELL_SIZE_MM = 0.34;
+const TRIANGLE_COUNT = 120000;
+const NORMAL_WEIGHT = 0.35;
+const MAX_VERTEX_COUNT = 2 ** 16 - 1;
+
+const PACKERS = {
+  packedPosition: ({ position, ringCount }) => [
+    ...position.map((value, axis) => (value - MESH_CENTER[axis]) / POSITION_RANGE_MM),
+    ringCount / RING_COUNT_RANGE,
+  ],
+  packedNormal: ({ normal, curvature }) => [...normal, curvature / CURVATURE_RANGE_PER_MM],
+  packedAxis: ({ axis, radiusMm }) => [...axis, radiusMm / RADIUS_RANGE_MM],
+  packedWall: ({ bearing, membrane, brightness }) => [...bearing, membrane, brightness],
+  packedLarynx: ({ larynx, cord, epiglottis, adductionMm }) => [
+    larynx,
+    cord,
+    epiglottis,
+    adductionMm / ADDUCTION_RANGE_MM,
+  ],
+};
+
+const encodeArray = (array) => Buffer.from(array.buffer).toString('base64');
+const getPosition = (positions, index) => [...positions.subarray(3 * index, 3 * index + 3)];
+
+function encodeAttribute(name, vertices) {
+  const ArrayType = VERTEX_ATTRIBUTES[name];
+  const maxValue = 2 ** (8 * ArrayType.BYTES_PER_ELEMENT - 1) - 1;
+  return encodeArray(
+    ArrayType.from(vertices.flatMap(PACKERS[name]), (value) =>
+      Math.round(clamp(value, -1, 1) * maxValue),
+    ),
+  );
+}
+
+async function simplifySurface(field, { positions, indices }) {
+  const normals = new Float32Array(positions.length);
+  for (let index = 0; index < positions.length / 3; index += 1) {
+    normals.set(
+      computeGradient(field.measure, getPosition(positions, index), CELL_SIZE_MM / 2),
+      3 * index,
+    );
+  }
+  await MeshoptSimplifier.ready;
+  const weights = Array(3).fill(NORMAL_WEIGHT);
+  const [simplified] = MeshoptSimplifier.simplifyWithAttributes(
+    indices,
+    positions,
+    3,
+    normals,
+    3,
+    weights,
+    null,
+    3 * TRIANGLE_COUNT,
+    1,
+    ['RegularizeLight'],
+  );
+  return simplified;
+}
+
+/** Builds the contents of assets/generated/airwayMesh.json from the loaded airway model. */
+export async function generateMesh() {
+  const field = createWholeField();
+  const surface = extractSurface(field.measure, getNode('CARINA').opening.center, CELL_SIZE_MM);
+  const sparseIndices = await simplifySurface(field, surface);
+  const newIndices = new Map(
+    [...new Set(sparseIndices)].map((oldIndex, index) => [oldIndex, index]),
+  );
+  if (newIndices.size > MAX_VERTEX_COUNT) {
+    throw new Error(`vertexCount ${newIndices.size} does not fit 16-bit indices`);
+  }
+  const vertices = [...newIndices.keys()].map((index) =>
+    sampleWall(field, getPosition(surface.positions, index)),
+  );
+  const chunks = splitIntoChunks(
+    vertices,
+    sparseIndices.map((index) => newIndices.get(index)),
+  );
+  return {
+    attributes: Object.fromEntries(
+      Object.keys(VERTEX_ATTRIBUTES).map((name) => [name, encodeAttribute(name, vertices)]),
+    ),
+    indices: encodeArray(Uint16Array.from(chunks.flatMap((chunk) => chunk.indices))),
+    chunkIndexCounts: chunks.map((chunk) => chunk.indices.length),
+    visibleChunks: findVisibleChunks(field, vertices, chunks),
+  };
+}
