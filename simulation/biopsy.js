@@ -13,8 +13,10 @@ export const HIT_ANGLE_DEG = 15;
 
 /** Beyond this distance the tip's light is too dim to show a lesion. */
 const LIGHT_RANGE_MM = 35;
-/** The bound on sight rays in one assessment. The rays are spread over the lesion's surface. */
-const MAX_RAY_COUNT = 3;
+/** Within this distance the lesion's surface is searched. Farther away only its aim point is tested. */
+const SURFACE_SEARCH_RANGE_MM = 22;
+/** The surface points that get a sight ray, as quantiles of their angle from the view axis. */
+const SIGHT_RAY_QUANTILES = [0, 0.15, 0.5];
 const SIGHT_TOLERANCE_MM = 0.15;
 
 const NOT_VISIBLE = Object.freeze({
@@ -47,23 +49,34 @@ function findSeenPoint(camera, direction, lesion) {
   return freeMm >= distanceMm - SIGHT_TOLERANCE_MM ? point : null;
 }
 
-/** Returns unit directions toward the lesion's surface, the nearest to `viewDirection` first. */
-function selectSightDirections(origin, viewDirection, lesion) {
-  const candidates = lesion.surfacePoints.map((point) => {
-    const direction = vec3.subtract([0, 0, 0], point, origin);
-    vec3.normalize(direction, direction);
-    return { direction, alignment: vec3.dot(direction, viewDirection) };
-  });
-  candidates.sort((first, second) => second.alignment - first.alignment);
-  const stride = Math.ceil(candidates.length / MAX_RAY_COUNT);
-  return candidates.filter((_, index) => index % stride === 0).map(({ direction }) => direction);
+function createSightLine(origin, point, viewDirection) {
+  const direction = vec3.subtract([0, 0, 0], point, origin);
+  vec3.normalize(direction, direction);
+  return { direction, alignment: vec3.dot(direction, viewDirection) };
+}
+
+const compareAlignment = (first, second) => second.alignment - first.alignment;
+
+/** Returns a few lines of sight toward the lesion, the nearest to `viewDirection` first. */
+function selectSightLines(origin, viewDirection, lesion) {
+  const createLineTo = (point) => createSightLine(origin, point, viewDirection);
+  if (vec3.distance(origin, lesion.center) > SURFACE_SEARCH_RANGE_MM) {
+    return [createLineTo(lesion.aimPoint)];
+  }
+  const surfaceLines = lesion.surfacePoints.map(createLineTo).sort(compareAlignment);
+  return [
+    ...SIGHT_RAY_QUANTILES.map(
+      (quantile) => surfaceLines[Math.floor(quantile * surfaceLines.length)],
+    ),
+    createLineTo(lesion.aimPoint),
+  ].sort(compareAlignment);
 }
 
 /** Returns the visible point of `lesion` nearest the view axis, or null. */
 function findVisiblePoint(camera, viewDirection, lesion) {
   const axialPoint = findSeenPoint(camera, viewDirection, lesion);
   if (axialPoint) return axialPoint;
-  for (const direction of selectSightDirections(camera.position, viewDirection, lesion)) {
+  for (const { direction } of selectSightLines(camera.position, viewDirection, lesion)) {
     const point = findSeenPoint(camera, direction, lesion);
     if (point) return point;
   }

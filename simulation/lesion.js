@@ -11,8 +11,12 @@ import { createLesionShape, LESION_FORMS } from './lesionShape';
 const PROTRUSION_RANGE = [0.35, 0.39];
 /** Keeps the shape's random sequence apart from the sequence that draws the case. */
 const SHAPE_SEED_MASK = 0x5bd1e995;
+/** The height of the point at which the forceps are aimed. It is inside the body of every form. */
+const AIM_HEIGHT_FRACTION = 0.6;
 const MAX_WALL_DISTANCE_MM = 20;
 const SURFACE_SAMPLE_COUNT = 96;
+/** Samples lie just under the surface, so that a ray toward one on the outline still hits. */
+const SAMPLE_INSET_MM = 0.02;
 const MIN_SAMPLE_CLEARANCE_MM = 0.1;
 const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
 
@@ -60,7 +64,12 @@ function sampleSurface(spheres, nodeId) {
     const exitDistances = spheres.map(
       (sphere) => intersectSphere(body.center, direction, sphere)?.exitMm ?? 0,
     );
-    return vec3.scaleAndAdd([], body.center, direction, Math.max(...exitDistances));
+    return vec3.scaleAndAdd(
+      [],
+      body.center,
+      direction,
+      Math.max(...exitDistances) - SAMPLE_INSET_MM,
+    );
   });
   return points.filter((point) => computeWallDistance(point, nodeId) >= MIN_SAMPLE_CLEARANCE_MM);
 }
@@ -93,15 +102,11 @@ function createLesion(caseSpec) {
     normal: site.normal,
     depthMm: site.depthMm,
     heightMm,
+    aimPoint: vec3.scaleAndAdd([], site.center, site.normal, AIM_HEIGHT_FRACTION * heightMm),
     radiusMm: baseRadius * heightMm,
     spheres,
     surfacePoints: sampleSurface(spheres, caseSpec.lesionNodeId),
   };
-}
-
-/** Returns the point halfway between the lesion's base and its top. */
-export function getLesionMiddle(lesion) {
-  return vec3.scaleAndAdd([], lesion.center, lesion.normal, lesion.heightMm / 2);
 }
 
 /** Returns the lesion of `caseSpec`. The same `caseSpec` object gives the same lesion object. */

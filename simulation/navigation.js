@@ -3,9 +3,11 @@ import { vec3 } from 'gl-matrix';
 import { projectOnRoute, sampleRoute } from '../airway/centerline';
 import { getNode, getRoute, isOnRoute } from '../airway/tree';
 import { clamp, smoothstep } from '../utils/math';
+import { computeSteering } from './steeringAim';
 
 /** Past the 3 mm at which a bronchus counts as visited, with a margin. */
 const ARRIVAL_DEPTH_MM = 4;
+const MIN_ARRIVAL_RANGE_MM = 2;
 
 const LOOKAHEAD_PER_RADIUS = 1.8;
 const MIN_LOOKAHEAD_MM = 4;
@@ -25,10 +27,21 @@ export function findNextNodeId(nodeId, targetNodeId) {
   return nextNode?.id ?? targetNodeId;
 }
 
+/** Tells whether the tip is too near the end of `nodeId` to see its branch point. */
+export function isPastBranchPointView(scope, nodeId) {
+  const node = getNode(nodeId);
+  const maxDepthMm = Math.max(
+    node.endDepthMm - node.radiusMm,
+    node.entranceDepthMm + ARRIVAL_DEPTH_MM + MIN_ARRIVAL_RANGE_MM,
+  );
+  return node.children.length > 1 && scope.nodeId === node.id && scope.depthMm > maxDepthMm;
+}
+
 export function hasArrivedAt(scope, targetNodeId) {
   return (
     scope.nodeId === targetNodeId &&
-    scope.depthMm >= getNode(targetNodeId).entranceDepthMm + ARRIVAL_DEPTH_MM
+    scope.depthMm >= getNode(targetNodeId).entranceDepthMm + ARRIVAL_DEPTH_MM &&
+    !isPastBranchPointView(scope, targetNodeId)
   );
 }
 
@@ -49,7 +62,7 @@ export function locateOnRoute(scope, targetNodeId) {
 }
 
 /** Returns the point of the route to steer at: ahead on the centerline, and clear of `lesion`. */
-export function computeAimPoint(routeLocation, targetNodeId, lesion) {
+function computeAimPoint(routeLocation, targetNodeId, lesion) {
   const lookaheadMm = clamp(
     routeLocation.radiusMm * LOOKAHEAD_PER_RADIUS,
     MIN_LOOKAHEAD_MM,
@@ -65,4 +78,10 @@ export function computeAimPoint(routeLocation, targetNodeId, lesion) {
   const gapMm = Math.max(lesion.depthMm - aimDepthMm, routeLocation.depthMm - lesion.depthMm, 0);
   const detourMm = (lesion.heightMm / 2) * (1 - smoothstep(0, DETOUR_LENGTH_MM, gapMm));
   return vec3.scaleAndAdd([], position, lesion.normal, detourMm);
+}
+
+/** Returns the steering that keeps the tip on the route to `targetNodeId`. */
+export function computeRouteSteering(scope, routeLocation, targetNodeId, lesion) {
+  const aimPoint = computeAimPoint(routeLocation, targetNodeId, lesion);
+  return computeSteering(scope, aimPoint, findNextNodeId(scope.nodeId, targetNodeId));
 }

@@ -3,8 +3,13 @@ import { vec3 } from 'gl-matrix';
 import { computeWallDistance, hasLineOfSight } from '../airway/distanceField';
 import { isOnRoute } from '../airway/tree';
 import { assessBiopsy } from './biopsy';
-import { getLesionMiddle } from './lesion';
-import { computeAimPoint, findNextNodeId, hasArrivedAt, locateOnRoute } from './navigation';
+import {
+  computeRouteSteering,
+  findNextNodeId,
+  hasArrivedAt,
+  isPastBranchPointView,
+  locateOnRoute,
+} from './navigation';
 import { getViewDirection } from './scopeOrientation';
 import { computeSteering } from './steeringAim';
 
@@ -15,12 +20,12 @@ const START_ERROR_DEG = 12;
 const STOP_ERROR_DEG = 22;
 
 /** Advancing stops when the wall is within `SAFE_CLEARANCE_MM` of the point this far ahead. */
-const PROBE_DISTANCE_MM = 0.8;
+const PROBE_DISTANCE_MM = 1.5;
 const SAFE_CLEARANCE_MM = 0.7;
 
-/** An approach stops this far from the lesion's middle. A tip at rest may be a little farther. */
-const BIOPSY_RANGE_MM = 7.5;
-const RANGE_SLACK_MM = 2;
+/** An approach stops this far from the lesion's aim point. A tip at rest may be a little farther. */
+const BIOPSY_RANGE_MM = 7;
+const RANGE_SLACK_MM = 1.5;
 /** From nearer than this along the bronchus, the lesion is beside the tip rather than ahead. */
 const MIN_BIOPSY_STANDOFF_MM = 1.5;
 
@@ -56,7 +61,7 @@ function planRouteStep(scope, targetNodeId, lesion) {
   const routeLocation = locateOnRoute(scope, targetNodeId);
   if (scope.isTouching || routeLocation.isOffRoute) return planWithdrawal(scope, nextNodeId);
 
-  const steering = computeSteering(scope, computeAimPoint(routeLocation, targetNodeId, lesion));
+  const steering = computeRouteSteering(scope, routeLocation, targetNodeId, lesion);
   const maxErrorDeg = scope.heldMotion === 'advance' ? STOP_ERROR_DEG : START_ERROR_DEG;
   if (steering.errorDeg > maxErrorDeg)
     return createPlan(nextNodeId, steering, { isAligned: false });
@@ -70,17 +75,20 @@ function planRouteStep(scope, targetNodeId, lesion) {
  * `motion` is null while the tip has to be steered first, and on arrival.
  */
 export function planMove(scope, targetNodeId, lesion) {
-  return hasArrivedAt(scope, targetNodeId)
-    ? createPlan(targetNodeId, NO_STEERING, { hasArrived: true })
-    : planRouteStep(scope, targetNodeId, lesion);
+  if (hasArrivedAt(scope, targetNodeId)) {
+    return createPlan(targetNodeId, NO_STEERING, { hasArrived: true });
+  }
+  if (isPastBranchPointView(scope, targetNodeId)) return planWithdrawal(scope, targetNodeId);
+  return planRouteStep(scope, targetNodeId, lesion);
 }
 
-/** Returns the lesion's middle if the forceps could hit it from the tip's position, otherwise null. */
-function findBiopsyTarget(scope, lesion) {
-  const target = getLesionMiddle(lesion);
+/** Tells whether the forceps could hit `lesion` from the tip's position, given the right aim. */
+function isInBiopsyPosition(scope, { aimPoint }) {
   const maxDistanceMm = BIOPSY_RANGE_MM + (scope.heldMotion === 'advance' ? 0 : RANGE_SLACK_MM);
-  const isInRange = vec3.distance(scope.position, target) <= maxDistanceMm;
-  return isInRange && hasLineOfSight(scope.position, target, scope.nodeId) ? target : null;
+  return (
+    vec3.distance(scope.position, aimPoint) <= maxDistanceMm &&
+    hasLineOfSight(scope.position, aimPoint, scope.nodeId)
+  );
 }
 
 /** Like `planMove`, toward a pose from which the forceps hit `lesion`; `hasArrived` means a hit. */
@@ -91,10 +99,9 @@ export function planBiopsyApproach(scope, lesion) {
     scope.depthMm > lesion.depthMm - MIN_BIOPSY_STANDOFF_MM;
   if (scope.isTouching || isPastLesion) return planWithdrawal(scope, nextNodeId);
 
-  const target = findBiopsyTarget(scope, lesion);
-  if (!target) return planRouteStep(scope, lesion.nodeId, lesion);
+  if (!isInBiopsyPosition(scope, lesion)) return planRouteStep(scope, lesion.nodeId, lesion);
   const { isHit } = assessBiopsy(scope, lesion);
-  return createPlan(nextNodeId, computeSteering(scope, target), {
+  return createPlan(nextNodeId, computeSteering(scope, lesion.aimPoint), {
     isAligned: isHit,
     hasArrived: isHit,
   });

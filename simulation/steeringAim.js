@@ -12,7 +12,7 @@ const SIDEWAYS_TOLERANCE_DEG = 8;
 const ANGULATION_WEIGHT = 0.5;
 const OFF_WORKING_ROLL_WEIGHT = 0.8;
 /** Operators roll toward a target and bend up, unless bending down saves this much rotation. */
-const DOWNWARD_BEND_COST_DEG = 50;
+const DOWNWARD_BEND_COST_DEG = 30;
 
 /** Returns the correction that reaches a target by bending up (`bendSign` 1) or down (-1). */
 function createCorrection(scope, { polarRad, azimuthDeg, offWorkingRollDeg }, bendSign) {
@@ -35,14 +35,15 @@ function createCorrection(scope, { polarRad, azimuthDeg, offWorkingRollDeg }, be
 /**
  * Returns the rotation and angulation that point the view at `targetPoint`, to within
  * `SIDEWAYS_TOLERANCE_DEG`, and the present angle between the two as `errorDeg`.
+ * Of bending up and bending down, it prefers the one nearer the working roll of `nodeId`.
  */
-export function computeSteering(scope, targetPoint) {
+export function computeSteering(scope, targetPoint, nodeId = scope.nodeId) {
   const direction = vec3.subtract([], targetPoint, scope.position);
   const [right, up, backward] = toShaftAxes(scope, direction);
   const target = {
     polarRad: Math.atan2(Math.hypot(right, up), -backward),
     azimuthDeg: toDegrees(Math.atan2(right, up)),
-    offWorkingRollDeg: scope.rotationDeg - getRollInside(scope.nodeId),
+    offWorkingRollDeg: scope.rotationDeg - getRollInside(nodeId),
   };
   const upward = createCorrection(scope, target, 1);
   const downward = createCorrection(scope, target, -1);

@@ -2,10 +2,9 @@ import { quat, vec3 } from 'gl-matrix';
 
 import { getNode } from '../airway/tree';
 import { clamp, lerp, smoothstep, wrapDegrees } from '../utils/math';
-import { computeAimPoint, hasArrivedAt, locateOnRoute } from './navigation';
+import { computeRouteSteering, hasArrivedAt, locateOnRoute } from './navigation';
 import { createScopeAt, steerScope } from './scope';
 import { advanceTip } from './scopeMotion';
-import { computeSteering } from './steeringAim';
 import { createViewpointScope, getBranchPointNodeId } from './viewpoint';
 
 const MAX_STEP_MS = 25;
@@ -47,7 +46,7 @@ function startPhase(tour, phase) {
 
 /** Steers along the route to `nodeId` with eased movements, advancing as far as the aim allows. */
 function followRoute(scope, nodeId, deltaMs) {
-  const steering = computeSteering(scope, computeAimPoint(locateOnRoute(scope, nodeId), nodeId));
+  const steering = computeRouteSteering(scope, locateOnRoute(scope, nodeId), nodeId);
   const fraction = 1 - Math.exp(-deltaMs / STEERING_TIME_CONSTANT_MS);
   const maxRotationDeg = (MAX_ROTATION_DEG_PER_S * deltaMs) / 1000;
   steerScope(

@@ -3,7 +3,6 @@ import { vec3 } from 'gl-matrix';
 import { sampleRoute } from '../airway/centerline';
 import { hasLineOfSight } from '../airway/distanceField';
 import { getNode } from '../airway/tree';
-import { getLesionMiddle } from './lesion';
 import { projectPoint, unprojectPoint } from './lens';
 import { createScope, createScopeAt, getCamera } from './scope';
 import { aimScopeAt } from './scopeOrientation';
@@ -81,12 +80,15 @@ export function createViewpointScope(nodeId, { operatorPosition } = {}) {
 /** Creates a pose that shows `lesion` with the lumen beside it. */
 export function createLesionViewScope(lesion, { operatorPosition } = {}) {
   const options = { operatorPosition, rotationDeg: getRollInside(lesion.nodeId) };
-  const middle = getLesionMiddle(lesion);
+  const { aimPoint } = lesion;
   const lumenCenter = sampleRoute(lesion.nodeId, lesion.depthMm).position;
   for (let distanceMm = LESION_VIEW_RADII * lesion.radiusMm; ; distanceMm -= SEARCH_STEP_MM) {
     const scope = createScopeAt(lesion.nodeId, lesion.depthMm - distanceMm, options);
-    if (distanceMm <= MIN_LESION_VIEW_MM || hasLineOfSight(scope.position, middle, scope.nodeId)) {
-      aimScopeAt(scope, vec3.lerp([], middle, lumenCenter, 0.5));
+    if (
+      distanceMm <= MIN_LESION_VIEW_MM ||
+      hasLineOfSight(scope.position, aimPoint, scope.nodeId)
+    ) {
+      aimScopeAt(scope, vec3.lerp([], aimPoint, lumenCenter, 0.5));
       return scope;
     }
   }
@@ -97,6 +99,6 @@ export function getSteeringHint(nodeId, options) {
   const { side, opening } = getNode(nodeId);
   if (side === 'C') return { rotationDeltaDeg: 0, angulationDeltaDeg: 0 };
   const scope = createViewpointScope(nodeId, options);
-  const { rotationDeltaDeg, angulationDeltaDeg } = computeSteering(scope, opening.center);
+  const { rotationDeltaDeg, angulationDeltaDeg } = computeSteering(scope, opening.center, nodeId);
   return { rotationDeltaDeg, angulationDeltaDeg };
 }
