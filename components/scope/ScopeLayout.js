@@ -5,53 +5,34 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scopeColors } from '../../constants/theme';
 import ColorScheme from '../ui/ColorScheme';
 import useLayout from '../ui/useLayout';
-import AngulationPad from './controls/AngulationPad';
-import { getHintSigns } from './controls/controlMapping';
-import HoldButton from './controls/HoldButton';
-import RotationRing from './controls/RotationRing';
-import ToolButton from './controls/ToolButton';
+import ScopeControls from './controls/ScopeControls';
 import { computeScopeLayout } from './layout/computeScopeLayout';
-import { computeToolFrames } from './layout/railLayout';
-import useIsScreenActive from './useIsScreenActive';
-import { ScopeLayoutContext } from './useScopeLayout';
+import { ScopeLayoutContext } from './layout/ScopeLayoutContext';
 
 /**
- * A whole scope screen: the view, the steering controls, the tool rail and three slots. Every part
- * is positioned absolutely in one parent, so a change of orientation remounts none of them.
- * `highlightedControl` is 'pad', 'ring', 'advance', 'withdraw' or the key of a tool.
+ * A whole scope screen: the view, the slots and the controls, which take the remaining props (see
+ * `ScopeControls`). A `panel` replaces everything but the header and the view. Every part is
+ * positioned absolutely in one parent, so a change of orientation remounts none of them.
  */
 export default function ScopeLayout({
   header,
   renderView,
   status,
   map,
+  panel,
   tools = [],
-  channel,
-  highlightedControl,
-  steeringHint,
-  isAdvanceDisabled,
-  onAdvanceRefused,
-  isDisabled = false,
   testID,
   children,
+  ...controlProps
 }) {
   const { width, height } = useLayout();
   const insets = useSafeAreaInsets();
-  const isScreenActive = useIsScreenActive();
   const hasTools = tools.length > 0;
+  const hasPanel = Boolean(panel);
   const layout = useMemo(
-    () => computeScopeLayout({ width, height, insets, hasTools }),
-    [width, height, insets, hasTools],
+    () => computeScopeLayout({ width, height, insets, hasTools, hasPanel }),
+    [width, height, insets, hasTools, hasPanel],
   );
-  const toolFrames = hasTools ? computeToolFrames(layout.rail, tools) : [];
-  const { rotationSign, angulationSign } = getHintSigns(steeringHint);
-
-  const getControlProps = (name) => ({
-    channel,
-    frame: layout[name],
-    isHighlighted: highlightedControl === name,
-    isDisabled: isDisabled || !isScreenActive,
-  });
 
   return (
     <ColorScheme scheme="scope">
@@ -59,25 +40,15 @@ export default function ScopeLayout({
         <View testID={testID} style={styles.screen}>
           <View style={[styles.slot, layout.header]}>{header}</View>
           <View style={[styles.slot, layout.view]}>{renderView(layout.view.width)}</View>
-          <View style={[styles.slot, layout.status]}>{status}</View>
-          <View style={[styles.slot, layout.map]}>{map}</View>
-          <AngulationPad {...getControlProps('pad')} hintSign={angulationSign} />
-          <RotationRing {...getControlProps('ring')} hintSign={rotationSign} />
-          <HoldButton
-            {...getControlProps('advance')}
-            motion="advance"
-            isBlocked={isAdvanceDisabled}
-            onRefused={onAdvanceRefused}
-          />
-          <HoldButton {...getControlProps('withdraw')} motion="withdraw" />
-          {tools.map((tool, index) => (
-            <ToolButton
-              key={tool.key}
-              tool={{ isHighlighted: highlightedControl === tool.key, ...tool }}
-              frame={toolFrames[index]}
-              isScreenDisabled={isDisabled}
-            />
-          ))}
+          {hasPanel ? (
+            <View style={[styles.slot, layout.panel]}>{panel}</View>
+          ) : (
+            <>
+              <View style={[styles.slot, layout.status]}>{status}</View>
+              <View style={[styles.slot, layout.map]}>{map}</View>
+              <ScopeControls tools={tools} {...controlProps} />
+            </>
+          )}
           {children}
         </View>
       </ScopeLayoutContext>

@@ -1,10 +1,8 @@
-import { createContext, useContext } from 'react';
+import { useContext } from 'react';
 
-export const ScopeLayoutContext = createContext(null);
+import { ScopeLayoutContext } from './layout/ScopeLayoutContext';
 
 /** Inside a `ScopeLayout` slot: returns the result of `computeScopeLayout`. */
-export function useScopeLayout() {
+export default function useScopeLayout() {
   return useContext(ScopeLayoutContext);
 }
-
-export default useScopeLayout;

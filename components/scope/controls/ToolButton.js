@@ -16,8 +16,8 @@ function countLines(text, fontSize, maxWidth) {
 }
 
 /** One tool of the rail. The text has priority: the icon is omitted when both do not fit. */
-export default function ToolButton({ tool, frame, isScreenDisabled }) {
-  const { icon, label, caption, onPress, onDisabledPress, isHighlighted, testID } = tool;
+export default function ToolButton({ tool, frame, isHighlighted, isScreenDisabled }) {
+  const { icon, label, caption, onPress, onDisabledPress, testID } = tool;
   const { isDisabled = false, variant = 'default', accessibilityLabel, accessibilityHint } = tool;
 
   const textVariant = frame.width < MIN_WIDTH_FOR_LARGE_TEXT ? 'micro' : 'caption';

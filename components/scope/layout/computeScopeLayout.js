@@ -1,5 +1,6 @@
 import { spacing, TABLET_BREAKPOINT } from '../../../constants/theme';
 import { layOutLandscapePhone, layOutLandscapeTablet } from './landscapeLayouts';
+import { layOutPanel } from './panelLayout';
 import { layOutPhone, layOutShortPhone, layOutTablet } from './portraitLayouts';
 import { insetRectangle } from './rectangles';
 
@@ -17,9 +18,10 @@ function chooseLayout(area, { isLandscape, isTablet }, hasTools) {
 /**
  * Lays out a scope screen in a window of `width` by `height` points with safe-area `insets`.
  * Returns `isLandscape`, `isTablet`, `isCompact` and the rectangles `header`, `view`, `status`,
- * `map`, `pad`, `ring`, `advance`, `withdraw` and `rail` (null without tools).
+ * `map`, `pad`, `ring`, `advance`, `withdraw` and `rail` (null without tools). With `hasPanel`,
+ * `panel` is the area that replaces everything but the header and the view.
  */
-export function computeScopeLayout({ width, height, insets, hasTools }) {
+export function computeScopeLayout({ width, height, insets, hasTools, hasPanel = false }) {
   const traits = {
     isLandscape: width > height,
     isTablet: Math.min(width, height) >= TABLET_BREAKPOINT,
@@ -37,5 +39,6 @@ export function computeScopeLayout({ width, height, insets, hasTools }) {
       bottom: Math.max(insets.bottom, margin),
     },
   );
-  return { ...traits, ...chooseLayout(area, traits, hasTools) };
+  const layout = chooseLayout(area, traits, hasTools);
+  return { ...traits, ...layout, ...(hasPanel && layOutPanel(area, layout, traits)) };
 }

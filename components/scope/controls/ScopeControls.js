@@ -1,0 +1,54 @@
+import { computeToolFrames } from '../layout/railLayout';
+import useIsScreenActive from '../useIsScreenActive';
+import useScopeLayout from '../useScopeLayout';
+import AngulationPad from './AngulationPad';
+import { getHintSigns } from './controlMapping';
+import HoldButton from './HoldButton';
+import RotationRing from './RotationRing';
+import ToolButton from './ToolButton';
+
+/** The pad, the ring, the holds and the tool rail, each at its rectangle of the scope layout. */
+export default function ScopeControls({
+  channel,
+  tools,
+  highlightedControl,
+  steeringHint,
+  isAdvanceDisabled,
+  onAdvanceRefused,
+  isDisabled = false,
+}) {
+  const layout = useScopeLayout();
+  const isScreenActive = useIsScreenActive();
+  const toolFrames = layout.rail ? computeToolFrames(layout.rail, tools) : [];
+  const { rotationSign, angulationSign } = getHintSigns(steeringHint);
+
+  const getControlProps = (name) => ({
+    channel,
+    frame: layout[name],
+    isHighlighted: highlightedControl === name,
+    isDisabled: isDisabled || !isScreenActive,
+  });
+
+  return (
+    <>
+      <AngulationPad {...getControlProps('pad')} hintSign={angulationSign} />
+      <RotationRing {...getControlProps('ring')} hintSign={rotationSign} />
+      <HoldButton
+        {...getControlProps('advance')}
+        motion="advance"
+        isBlocked={isAdvanceDisabled}
+        onRefused={onAdvanceRefused}
+      />
+      <HoldButton {...getControlProps('withdraw')} motion="withdraw" />
+      {tools.map((tool, index) => (
+        <ToolButton
+          key={tool.key}
+          tool={tool}
+          frame={toolFrames[index]}
+          isHighlighted={tool.isHighlighted ?? highlightedControl === tool.key}
+          isScreenDisabled={isDisabled}
+        />
+      ))}
+    </>
+  );
+}

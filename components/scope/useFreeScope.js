@@ -1,0 +1,54 @@
+import { useEffect, useMemo, useState } from 'react';
+import { createStore, useStore } from 'zustand';
+
+import { useHaptics } from '../../store/StoreProvider';
+import { createFreeScope } from './freeScope';
+import useFrameLoop from './useFrameLoop';
+
+const readStatus = (freeScope) => ({
+  nodeId: freeScope.getScope().nodeId,
+  isTouring: freeScope.isTouring(),
+});
+
+/**
+ * A scope without a patient, for exploration, the quiz and the tutorial. `onStep(scope, outcome)`
+ * runs after each frame that the learner controls. `playTour(tour, { speed, onDone })` calls
+ * `onDone` only if the tour reaches its end: any input, `stopTour` or `setScope` cancels it.
+ */
+export default function useFreeScope({
+  createInitialScope,
+  lesion = null,
+  isPaused = false,
+  onStep,
+}) {
+  const haptics = useHaptics();
+  const [freeScope] = useState(() => createFreeScope(createInitialScope(), lesion));
+  const [statusStore] = useState(() => createStore(() => readStatus(freeScope)));
+  const nodeId = useStore(statusStore, (status) => status.nodeId);
+  const isTouring = useStore(statusStore, (status) => status.isTouring);
+
+  useEffect(() => freeScope.setLesion(lesion), [freeScope, lesion]);
+
+  useFrameLoop((deltaMs) => {
+    const outcome = freeScope.step(deltaMs);
+    statusStore.setState(readStatus(freeScope));
+    if (outcome?.hasContactOnset) haptics.playContact();
+    if (outcome) onStep?.(freeScope.getScope(), outcome);
+  }, !isPaused);
+
+  const actions = useMemo(() => {
+    const createAction =
+      (method) =>
+      (...args) => {
+        method(...args);
+        statusStore.setState(readStatus(freeScope));
+      };
+    return {
+      setScope: createAction(freeScope.setScope),
+      playTour: createAction(freeScope.playTour),
+      stopTour: createAction(freeScope.stopTour),
+    };
+  }, [freeScope, statusStore]);
+
+  return { channel: freeScope.channel, nodeId, isTouring, ...actions };
+}

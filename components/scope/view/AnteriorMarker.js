@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { radii, scopeColors } from '../../../constants/theme';
+import Icon from '../../ui/Icon';
+import LabelChip from './LabelChip';
+import { centerInView, HIDDEN_OFFSET_PT } from './overlayStyles';
+
+/** Travels along the edge of the view on the patient's anterior side, pointing outward. */
+export default function AnteriorMarker({ text, size, labelStyle, layout, viewSize }) {
+  const positionStyle = useAnimatedStyle(() => {
+    const { x, y } = layout.get().anterior ?? { x: HIDDEN_OFFSET_PT, y: 0 };
+    return { transform: [{ translateX: x }, { translateY: y }] };
+  });
+  const arrowStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${layout.get().anterior?.angleRad ?? 0}rad` }],
+  }));
+
+  return (
+    <Animated.View
+      aria-hidden
+      testID="anterior-marker"
+      style={[centerInView(viewSize, size.width, size.height), styles.marker, positionStyle]}
+    >
+      <LabelChip
+        text={text}
+        size={size}
+        labelStyle={labelStyle}
+        style={styles.chip}
+        leadingIcon={
+          <Animated.View style={arrowStyle}>
+            <Icon name="arrow-forward" size={labelStyle.iconSize} />
+          </Animated.View>
+        }
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: { pointerEvents: 'none' },
+  chip: { borderWidth: 0, borderRadius: radii.pill, backgroundColor: scopeColors.scrim },
+});

@@ -1,0 +1,88 @@
+import { memo, useMemo, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getAimCaptionBox } from './AimCue';
+import AnteriorMarker from './AnteriorMarker';
+import CornerMask from './CornerMask';
+import { createLabelItems, getLabelStyle, measureLabel } from './labelItems';
+import OpeningLabel from './OpeningLabel';
+import TargetRing from './TargetRing';
+import useLabelLayout from './useLabelLayout';
+
+const NO_NODE_IDS = [];
+const PRESSABLE_KINDS = ['opening', 'glottis'];
+/** The anterior marker is secondary, so it is styled as a label in a view this much smaller. */
+const ANTERIOR_SCALE = 0.5;
+
+/** Everything that follows the image. It re-renders when the tip enters another node. */
+function LabelOverlay({
+  channel,
+  viewSize,
+  labelMode = 'all',
+  knownNodeIds = NO_NODE_IDS,
+  visitedNodeIds = NO_NODE_IDS,
+  highlightedNodeId,
+  isLesionMarked,
+  hasAimCue,
+  onOpeningPress,
+}) {
+  const { t } = useTranslation();
+  const nodeId = useSyncExternalStore(channel.subscribe, () => channel.getSnapshot()?.scope.nodeId);
+  const markedLesion = useSyncExternalStore(channel.subscribe, () =>
+    isLesionMarked ? channel.getSnapshot()?.lesion : null,
+  );
+  const anteriorStyle = getLabelStyle(viewSize * ANTERIOR_SCALE);
+
+  const scene = useMemo(() => {
+    const options = { labelMode, knownNodeIds, visitedNodeIds, highlightedNodeId, markedLesion };
+    return {
+      viewSize,
+      items: nodeId ? createLabelItems({ nodeId, viewSize, ...options }, t) : [],
+      anteriorSize: measureLabel(t('scope.anterior'), anteriorStyle, true),
+      reservedBoxes: hasAimCue ? [getAimCaptionBox(viewSize, t)] : [],
+    };
+  }, [
+    anteriorStyle,
+    hasAimCue,
+    highlightedNodeId,
+    knownNodeIds,
+    labelMode,
+    markedLesion,
+    nodeId,
+    t,
+    viewSize,
+    visitedNodeIds,
+  ]);
+  const { layout, shownIds } = useLabelLayout(channel, scene);
+  const ringItems = scene.items.filter((item) => item.hasRing);
+  const namedItems = scene.items.filter((item) => item.text);
+
+  return (
+    <>
+      {ringItems.map(({ target }) => (
+        <TargetRing key={target.id} target={target} layout={layout} viewSize={viewSize} />
+      ))}
+      {ringItems.length > 0 && <CornerMask viewSize={viewSize} />}
+      <AnteriorMarker
+        text={t('scope.anterior')}
+        size={scene.anteriorSize}
+        labelStyle={anteriorStyle}
+        layout={layout}
+        viewSize={viewSize}
+      />
+      {namedItems.map((item) => (
+        <OpeningLabel
+          key={item.target.id}
+          item={item}
+          layout={layout}
+          viewSize={viewSize}
+          labelStyle={getLabelStyle(viewSize)}
+          isShown={shownIds.includes(item.target.id)}
+          onPress={PRESSABLE_KINDS.includes(item.target.kind) ? onOpeningPress : undefined}
+        />
+      ))}
+    </>
+  );
+}
+
+export default memo(LabelOverlay);

@@ -1,0 +1,74 @@
+import { clamp, toRadians } from '../../utils/math';
+import { computeBoxExtent, doBoxesOverlap, doesBoxOverlapOutline, isBoxInsideMask } from './boxes';
+import { computeExtent } from './outline';
+
+/** From the rim to the label, along the leader. */
+const RIM_GAP_PT = 7;
+/** The least distance between a label and the tangent of its own opening. */
+const MIN_RIM_CLEARANCE_PT = 3;
+/** The leader starts inside the rim, by this distance or this fraction of the radius. */
+const ANCHOR_INSET = { maxPt: 7, fraction: 0.25 };
+/** How quickly the leader's attachment moves from the middle of a label's edge to its corner. */
+const CORNER_GAIN = 2;
+const MASK_MARGIN_PT = 2;
+const LABEL_MARGIN_PT = 3;
+
+const toAlternatingRadians = (anglesDeg) => [
+  0,
+  ...anglesDeg.flatMap((angleDeg) => [toRadians(angleDeg), toRadians(-angleDeg)]),
+];
+/** Turns tried for a label on screen: it slides along its rim, and never jumps across. */
+export const SLIDE_TURNS_RAD = toAlternatingRadians([0.5, 1, 2, 3, 5, 8, 12, 17, 24]);
+/** Turns tried for a label that is about to appear. */
+export const SEARCH_TURNS_RAD = toAlternatingRadians(
+  Array.from({ length: 18 }, (_, index) => (index + 1) * 10),
+);
+
+/** Returns the box of `size` just outside `outline` at `angleRad`, with the leader's anchor. */
+function createPlacement(outline, { width, height }, angleRad) {
+  const dx = Math.cos(angleRad);
+  const dy = Math.sin(angleRad);
+  const extent = computeExtent(outline, dx, dy);
+  const rimX = (outline.xx * dx + outline.xy * dy) / extent;
+  const rimY = (outline.xy * dx + outline.yy * dy) / extent;
+  const offsetX = (clamp(dx * CORNER_GAIN, -1, 1) * width) / 2;
+  const offsetY = (clamp(dy * CORNER_GAIN, -1, 1) * height) / 2;
+  const overhang = computeBoxExtent({ width, height }, dx, dy) - (offsetX * dx + offsetY * dy);
+  const gap = Math.max(RIM_GAP_PT, overhang + MIN_RIM_CLEARANCE_PT);
+  const anchorScale = 1 - Math.min(ANCHOR_INSET.maxPt / extent, ANCHOR_INSET.fraction);
+  const x = outline.x + rimX + dx * gap + offsetX;
+  const y = outline.y + rimY + dy * gap + offsetY;
+  const anchorX = outline.x + rimX * anchorScale;
+  const anchorY = outline.y + rimY * anchorScale;
+  // The leader aims at the nearest point of the label's midline, so that it ends beneath the label.
+  const midlineReach = Math.max(width - height, 0) / 2;
+  const leaderX = clamp(anchorX, x - midlineReach, x + midlineReach) - anchorX;
+  const leaderRad = Math.atan2(y - anchorY, leaderX);
+  return { x, y, width, height, angleRad, anchorX, anchorY, leaderRad };
+}
+
+function isFree(placement, { halfSize, boxes, outlines }) {
+  const anchor = { x: placement.anchorX, y: placement.anchorY, width: 0, height: 0 };
+  return (
+    isBoxInsideMask(placement, halfSize, MASK_MARGIN_PT) &&
+    isBoxInsideMask(anchor, halfSize, MASK_MARGIN_PT) &&
+    !boxes.some(
+      (box) =>
+        doBoxesOverlap(placement, box, LABEL_MARGIN_PT) ||
+        doBoxesOverlap(anchor, box, LABEL_MARGIN_PT),
+    ) &&
+    !outlines.some((outline) => doesBoxOverlapOutline(placement, outline))
+  );
+}
+
+/**
+ * Returns the first free placement of a label of `size` beside `outline`, trying each of `turnsRad`
+ * from `startAngleRad`, or null. `space` holds `halfSize` and the `boxes` and `outlines` to avoid.
+ */
+export function findPlacement(outline, size, startAngleRad, turnsRad, space) {
+  for (let index = 0; index < turnsRad.length; index += 1) {
+    const placement = createPlacement(outline, size, startAngleRad + turnsRad[index]);
+    if (isFree(placement, space)) return placement;
+  }
+  return null;
+}

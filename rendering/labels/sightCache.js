@@ -1,0 +1,52 @@
+import { vec3 } from 'gl-matrix';
+
+import { hasLineOfSight } from '../../airway/distanceField';
+
+/** A result is due again once the tip has moved by this fraction of the target's distance. */
+const REFRESH_FRACTION = 0.14;
+/** Past this fraction a result is recomputed at once, whatever the frame has already cast. */
+const EXPIRY_FRACTION = 0.4;
+
+/**
+ * Caches line-of-sight results, which cost more than the rest of a frame's labels together. Sight
+ * depends only on the tip's position, so rotating and angulating cast no ray. A moving frame
+ * refreshes one target; a resting tip catches up on one target a frame.
+ */
+export function createSightCache() {
+  const entries = new Map();
+  let camera = null;
+  let lesion = null;
+  let mode = 'exact';
+  let hasCastThisFrame = false;
+
+  function isDue(entry, distanceMm) {
+    if (!entry) return true;
+    const movedFraction = vec3.distance(entry.position, camera.position) / distanceMm;
+    if (movedFraction === 0) return false;
+    if (mode === 'exact' || movedFraction > EXPIRY_FRACTION) return true;
+    return !hasCastThisFrame && (mode === 'resting' || movedFraction > REFRESH_FRACTION);
+  }
+
+  return {
+    /** `nextMode` is 'exact' (no cached result may be stale), 'resting' or 'moving'. */
+    beginFrame(nextCamera, nextLesion, nextMode) {
+      if (nextLesion !== lesion) entries.clear();
+      camera = nextCamera;
+      lesion = nextLesion;
+      mode = nextMode;
+      hasCastThisFrame = false;
+    },
+    isInSight(target, distanceMm) {
+      if (isDue(entries.get(target.id), distanceMm)) {
+        const { position, nodeId } = camera;
+        const spheres = target.kind === 'lesion' ? undefined : lesion?.spheres;
+        const isInSight = target.sightPoints.some((point) =>
+          hasLineOfSight(position, point, nodeId, spheres),
+        );
+        entries.set(target.id, { position: [...position], isInSight });
+        hasCastThisFrame = true;
+      }
+      return entries.get(target.id).isInSight;
+    },
+  };
+}
