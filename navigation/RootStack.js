@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ROUTES } from '../constants/routes';
 import CaseSetupScreen from '../screens/CaseSetupScreen';
 import HistoryScreen from '../screens/HistoryScreen';
+import ResultsScreen from '../screens/ResultsScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import TitleScreen from '../screens/TitleScreen';
 import RouteFrame from './RouteFrame';
@@ -31,6 +32,7 @@ export default function RootStack({ shouldOpenProcedure }) {
       >
         <Stack.Screen name={ROUTES.title} component={TitleScreen} />
         <Stack.Screen name={ROUTES.caseSetup} component={CaseSetupScreen} />
+        <Stack.Screen name={ROUTES.results} component={ResultsScreen} />
         <Stack.Screen name={ROUTES.history} component={HistoryScreen} />
         <Stack.Screen name={ROUTES.settings} component={SettingsScreen} />
       </Stack.Navigator>

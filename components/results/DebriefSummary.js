@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+
+import { countSegments, SEGMENT_TOTAL } from '../../airway/tree';
+import { SEVERE_COUGH } from '../../simulation/cough';
+import { SAFE_SPO2 } from '../../simulation/oxygenSaturation';
+import { formatDuration } from '../../utils/format';
+import Columns from '../ui/Columns';
+import AbandonedCard from './AbandonedCard';
+import AdviceCard from './AdviceCard';
+import FigureRow from './FigureRow';
+import ScoreCard from './ScoreCard';
+
+function getKeyFigures({ visitedNodeIds, peakCough, minSpO2 }, t) {
+  return [
+    {
+      label: t('results.figures.segments'),
+      value: `${countSegments(visitedNodeIds)}/${SEGMENT_TOTAL}`,
+      testID: 'segment-count',
+    },
+    {
+      label: t('results.figures.peakCough'),
+      value: peakCough,
+      tone: peakCough >= SEVERE_COUGH ? 'danger' : undefined,
+      testID: 'peak-cough',
+    },
+    {
+      label: t('results.figures.lowestSpo2'),
+      value: `${minSpO2}%`,
+      tone: minSpO2 < SAFE_SPO2 ? 'danger' : undefined,
+      testID: 'lowest-spo2',
+    },
+  ];
+}
+
+/** The measurements that the score card shows for a completed run. */
+function getCounters({ elapsedMs, contactCount, biopsySuccess }, t) {
+  return [
+    { label: t('results.score.time'), value: formatDuration(elapsedMs) },
+    { label: t('results.score.contacts'), value: contactCount },
+    {
+      label: t('results.score.biopsy'),
+      value: t(biopsySuccess ? 'results.score.hit' : 'results.score.missed'),
+    },
+  ];
+}
+
+/** The first screen of Results: the score and advice or, for an abandoned run, its counters. */
+export default function DebriefSummary({ run, review }) {
+  const { t } = useTranslation();
+  const keyFigures = <FigureRow figures={getKeyFigures(run, t)} />;
+
+  if (!run.result) {
+    return (
+      <Columns>
+        <AbandonedCard />
+        <>
+          <FigureRow figures={getCounters(run, t)} />
+          {keyFigures}
+        </>
+      </Columns>
+    );
+  }
+  return (
+    <Columns>
+      <>
+        <ScoreCard run={run} zones={review.zones} />
+        {keyFigures}
+      </>
+      <AdviceCard run={run} advice={review.advice} />
+    </Columns>
+  );
+}

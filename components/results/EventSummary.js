@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii } from '../../constants/theme';
+import { formatDuration } from '../../utils/format';
+import useAnatomyNames from '../diagram/useAnatomyNames';
+import ToolIcon from '../procedure/ToolIcon';
+import AppText from '../ui/AppText';
+import { useTone } from '../ui/ColorScheme';
+import Icon from '../ui/Icon';
+import { describeEvent } from './timelineEvents';
+
+const BADGE_SIZE = 30;
+
+/** The time, icon and text of a timeline `event`, as the children of a row. */
+export default function EventSummary({ event, numberOfLines }) {
+  const { t } = useTranslation();
+  const { icon, toolIcon, tone, title, detail } = describeEvent(event, t, useAnatomyNames());
+  const { text, tint } = useTone(tone);
+  return (
+    <>
+      <AppText variant="caption" isSecondary>
+        {formatDuration(event.tMs)}
+      </AppText>
+      <View style={[styles.badge, { backgroundColor: tint }]}>
+        {toolIcon ? (
+          <ToolIcon name={toolIcon} size={18} color={text} />
+        ) : (
+          <Icon name={icon} size={16} color={text} />
+        )}
+      </View>
+      <View style={styles.text}>
+        <AppText variant="captionBold" numberOfLines={numberOfLines}>
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="micro" isSecondary numberOfLines={numberOfLines}>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import { useColors } from '../ui/ColorScheme';
+
+/** A card of side-by-side `figures`, each `{ label, value, tone?, testID? }`. */
+export default function FigureRow({ figures, style }) {
+  const { border } = useColors();
+  return (
+    <Card style={[styles.card, style]}>
+      {figures.map(({ label, value, tone, testID }, index) => (
+        <View
+          key={label}
+          accessible
+          style={[styles.cell, index > 0 && { borderLeftWidth: 1, borderLeftColor: border }]}
+        >
+          <AppText variant="caption" isSecondary align="center">
+            {label}
+          </AppText>
+          <AppText variant="figure" tone={tone} testID={testID}>
+            {value}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: spacing.sm },
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: 2 },
+});

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { useColors } from '../ui/ColorScheme';
+
+export default function LoadingIndicator() {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator
+      size="large"
+      color={useColors().accent}
+      accessibilityLabel={t('common.loading')}
+      style={styles.indicator}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { flexGrow: 1 },
+});

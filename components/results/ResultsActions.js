@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ROUTES } from '../../constants/routes';
+import { spacing } from '../../constants/theme';
+import { useProcedure } from '../../store/StoreProvider';
+import useOpenProcedure from '../procedure/useOpenProcedure';
+import Button from '../ui/Button';
+import useLayout from '../ui/useLayout';
+
+/** The ways on from Results. Each replaces the stack above Title, so screens never accumulate. */
+export default function ResultsActions({ run, isReadOnly }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isCompact, isShort, isTablet } = useLayout();
+  const retryCase = useProcedure((state) => state.retryCase);
+  const openProcedure = useOpenProcedure();
+  const sizeProps = {
+    isCompact: !isTablet,
+    style: [styles.button, !isCompact && !isShort && styles.tall],
+  };
+
+  function retryRun() {
+    retryCase(run);
+    openProcedure();
+  }
+
+  function openAboveTitle(name) {
+    navigation.reset({ index: 1, routes: [navigation.getState().routes[0], { name }] });
+  }
+
+  return (
+    <View style={styles.row}>
+      <Button
+        label={t('results.actions.retry')}
+        testID="retry-button"
+        onPress={retryRun}
+        {...sizeProps}
+      />
+      {!isReadOnly && (
+        <View style={styles.secondaryGroup}>
+          <Button
+            variant="secondary"
+            label={t('results.actions.newCase')}
+            testID="new-case-button"
+            onPress={() => openAboveTitle(ROUTES.caseSetup)}
+            {...sizeProps}
+          />
+          <Button
+            variant="secondary"
+            label={t('results.actions.history')}
+            testID="history-button"
+            onPress={() => openAboveTitle(ROUTES.history)}
+            {...sizeProps}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
+  secondaryGroup: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs + 2 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs + 2 },
+  tall: { minHeight: 52 },
+});

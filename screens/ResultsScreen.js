@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import Debrief from '../components/results/Debrief';
+import LoadingIndicator from '../components/results/LoadingIndicator';
+import ReplayButton from '../components/results/ReplayButton';
+import ResultsActions from '../components/results/ResultsActions';
+import useRunSubtitle from '../components/results/useRunSubtitle';
+import useStoredRun from '../components/results/useStoredRun';
+import Screen from '../components/ui/Screen';
+import StateMessage from '../components/ui/StateMessage';
+
+export default function ResultsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { runId, isReadOnly = false } = route.params;
+  const run = useStoredRun(runId);
+  const subtitle = useRunSubtitle(run);
+
+  return (
+    <Screen
+      testID="results-screen"
+      title={t('results.title')}
+      subtitle={subtitle}
+      onBack={navigation.goBack}
+      headerRight={run && <ReplayButton runId={runId} />}
+      footer={run && <ResultsActions run={run} isReadOnly={isReadOnly} />}
+    >
+      {run && <Debrief run={run} />}
+      {run === undefined && <LoadingIndicator />}
+      {run === null && (
+        <StateMessage
+          icon="document-outline"
+          tone="warning"
+          title={t('results.unreadable.title')}
+          message={t('results.unreadable.message')}
+          action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
+        />
+      )}
+    </Screen>
+  );
+}
