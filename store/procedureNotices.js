@@ -2,7 +2,7 @@ const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 5000;
 
 /** A new notice replaces the one of its topic. Of the other topics, the earliest here survives. */
-const TOPICS_BY_PRIORITY = ['cough', 'safety', 'biopsy', 'general'];
+const TOPICS_BY_PRIORITY = ['safety', 'cough', 'biopsy', 'general'];
 
 const DEFAULT_STYLE = { topic: 'general', tone: 'neutral', durationMs: SHORT_DURATION_MS };
 const SAFETY_STYLE = { topic: 'safety', tone: 'warning', durationMs: LONG_DURATION_MS };

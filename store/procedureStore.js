@@ -17,7 +17,7 @@ import {
   takeBiopsy,
 } from '../simulation/tools';
 import { createFeedbackQueue } from './procedureFeedback';
-import { createSnapshot, getDisplayedState } from './procedureView';
+import { createSnapshot, getDisplayedState } from './procedureDisplay';
 import { createScopeChannel } from './scopeChannel';
 
 const PUBLISH_INTERVAL_MS = 125;
@@ -67,9 +67,7 @@ export function createProcedureStore({ dependencies, settings, history }) {
 
     function publishState() {
       const { session } = get();
-      if (hasNewEvents() || session.elapsedMs - savedAtMs >= AUTOSAVE_INTERVAL_MS) {
-        saveSession(session);
-      }
+      if (hasNewEvents()) saveSession(session);
       for (const event of session.events.slice(handledEventCount)) {
         feedback.addEvent(event, session);
       }
@@ -165,6 +163,7 @@ export function createProcedureStore({ dependencies, settings, history }) {
         channel.publish(createSnapshot(session));
         const isPublishDue = session.elapsedMs - publishedAtMs >= PUBLISH_INTERVAL_MS;
         if (isPublishDue || hasNewEvents()) publishState();
+        if (session.elapsedMs - savedAtMs >= AUTOSAVE_INTERVAL_MS) saveSession(session);
         if (hasWithdrawnAfterBiopsy(session)) closeSession(completeSession);
       },
 

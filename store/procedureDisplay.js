@@ -1,4 +1,5 @@
 import { getEffects } from '../simulation/effects';
+import { getGuideInstruction } from '../simulation/guide';
 import { getLesion } from '../simulation/lesion';
 import { getReadouts } from '../simulation/readouts';
 
@@ -16,6 +17,7 @@ export function createSnapshot(session) {
 export function getDisplayedState(session) {
   return {
     readouts: getReadouts(session),
+    instruction: session.isGuided ? getGuideInstruction(session) : null,
     visitedNodeIds: session.visitedNodeIds,
     confirmedNodeIds: session.confirmedNodeIds,
   };
