@@ -5,9 +5,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ROUTES } from '../constants/routes';
 import CaseSetupScreen from '../screens/CaseSetupScreen';
 import HistoryScreen from '../screens/HistoryScreen';
+import ProcedureScreen from '../screens/ProcedureScreen';
 import ResultsScreen from '../screens/ResultsScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import TitleScreen from '../screens/TitleScreen';
+import TutorialScreen from '../screens/TutorialScreen';
 import RouteFrame from './RouteFrame';
 import { getRouteOptions } from './routeOptions';
 
@@ -32,6 +34,8 @@ export default function RootStack({ shouldOpenProcedure }) {
       >
         <Stack.Screen name={ROUTES.title} component={TitleScreen} />
         <Stack.Screen name={ROUTES.caseSetup} component={CaseSetupScreen} />
+        <Stack.Screen name={ROUTES.procedure} component={ProcedureScreen} />
+        <Stack.Screen name={ROUTES.tutorial} component={TutorialScreen} />
         <Stack.Screen name={ROUTES.results} component={ResultsScreen} />
         <Stack.Screen name={ROUTES.history} component={HistoryScreen} />
         <Stack.Screen name={ROUTES.settings} component={SettingsScreen} />

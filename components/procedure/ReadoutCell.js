@@ -17,7 +17,11 @@ function ReadoutCell({ label, value, unit = '', tone, fraction, size, flex = 1, 
   const variants = VARIANTS[size];
   const { text: toneColor } = useTone(tone);
   return (
-    <View accessible accessibilityLabel={`${label} ${value}${unit}`} style={[styles.cell, { flex }]}>
+    <View
+      accessible
+      accessibilityLabel={`${label} ${value}${unit}`}
+      style={[styles.cell, { flex }]}
+    >
       <AppText variant={variants.label} isSecondary allowFontScaling={false} numberOfLines={1}>
         {label}
       </AppText>

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useProcedure } from '../../store/StoreProvider';
+import AppText from '../ui/AppText';
+import GuideText from './GuideText';
+import LocationHeading from './LocationHeading';
+import useCaseBrief from './useCaseBrief';
+import useStatusStyle from './useStatusStyle';
+
+function BriefText({ variant }) {
+  const { t } = useTranslation();
+  const caseBrief = useCaseBrief();
+  const isBiopsied = useProcedure((state) => state.readouts.state === 'biopsied');
+  return (
+    <AppText testID="case-brief" variant={variant} isSecondary>
+      {isBiopsied ? t('procedure.brief.afterBiopsy') : caseBrief}
+    </AppText>
+  );
+}
+
+/** The location, above the guide's instruction or, in an unguided case, the case brief. */
+export default function ProcedureStatus() {
+  const { isStacked, headingVariant, messageVariant } = useStatusStyle();
+  const isGuided = useProcedure((state) => state.session.isGuided);
+  const Message = isGuided ? GuideText : BriefText;
+
+  return (
+    <View style={styles.status}>
+      <LocationHeading variant={headingVariant} isStacked={isStacked} />
+      <Message variant={messageVariant} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { tones } from '../../constants/theme';
+import { useProcedure } from '../../store/StoreProvider';
+import useAnatomyNames from '../diagram/useAnatomyNames';
+import useLayout from '../ui/useLayout';
+import ToolIcon from './ToolIcon';
+
+const ICON_SIZES = { phone: 20, tablet: 28 };
+
+/** Returns the descriptors of the tool rail for `ScopeLayout`. */
+export default function useProcedureTools({ onEndExamPress }) {
+  const { t } = useTranslation();
+  const { isTablet } = useLayout();
+  const { getZoneName, getShortZoneName } = useAnatomyNames();
+  const applyTool = useProcedure((state) => state.applyTool);
+  const explainRefusal = useProcedure((state) => state.explainRefusal);
+  const isInsertionStarted = useProcedure(({ readouts }) => readouts.isInsertionStarted);
+  const sprayZones = useProcedure(({ readouts }) => readouts.sprayZones);
+  const canDose = useProcedure(({ readouts }) => readouts.canDose);
+  const canBiopsy = useProcedure(({ readouts }) => readouts.canBiopsy);
+
+  const listSprayZones = (getName) => sprayZones.map(getName).join(t('procedure.listSeparator'));
+  const createTool = (key, tone, options) => ({
+    key,
+    testID: `${key === 'endExam' ? 'end-exam' : key}-button`,
+    label: t(`procedure.tools.${key}`),
+    icon: (
+      <ToolIcon
+        name={key}
+        size={isTablet ? ICON_SIZES.tablet : ICON_SIZES.phone}
+        color={tones[tone].onDark}
+      />
+    ),
+    onPress: () => applyTool(key),
+    ...options,
+  });
+
+  return [
+    createTool(
+      'spray',
+      'info',
+      isInsertionStarted
+        ? {
+            caption: listSprayZones(getShortZoneName),
+            accessibilityLabel: `${t('procedure.tools.spray')}: ${listSprayZones(getZoneName)}`,
+          }
+        : { label: t('procedure.tools.sprayThroat'), caption: null },
+    ),
+    createTool('midazolam', 'violet', {
+      caption: t('procedure.tools.midazolamDose'),
+      isDisabled: !canDose,
+      onDisabledPress: () => explainRefusal('doseLocked'),
+    }),
+    createTool('forceps', 'warning', {
+      isDisabled: !canBiopsy,
+      onDisabledPress: () => explainRefusal('forcepsUnavailable'),
+    }),
+    createTool('suction', 'success'),
+    createTool('endExam', 'danger', { variant: 'outline', onPress: onEndExamPress }),
+  ];
+}

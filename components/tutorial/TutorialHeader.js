@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import Button from '../ui/Button';
+import LabelBlock from '../ui/LabelBlock';
+
+export default function TutorialHeader({ isFinished, isReplay, onClose }) {
+  const { t } = useTranslation();
+  const finishKey = isReplay ? 'procedure.tutorial.return' : 'common.startCase';
+  return (
+    <View style={styles.header}>
+      <LabelBlock
+        variant="heading"
+        label={t('procedure.tutorial.title')}
+        description={t('procedure.tutorial.subtitle')}
+      />
+      <Button
+        isCompact
+        testID="close-tutorial-button"
+        variant={isFinished ? 'primary' : 'secondary'}
+        label={t(isFinished ? finishKey : 'common.skip')}
+        onPress={onClose}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});
