@@ -8,18 +8,18 @@ import { createCapsule, measureCapsule } from './tubeDistance';
 export const SUBGLOTTIS_LENGTH_MM = 18;
 
 /** How far above the glottis the whole larynx fills the view. */
-export const LARYNX_VIEW_DISTANCE_MM = 24;
+export const LARYNX_VIEW_DISTANCE_MM = 28;
 
 export const GLOTTIS = { apexMm: 11.5, baseMm: -7.5, halfWidthMm: 6 };
 
 /** Surface points as [right, anterior, caudal]; `toAirwayPoint` in larynxFrame.js converts them. */
 export const LARYNX_LANDMARKS = {
-  epiglottis: [0, 12.4, -16],
-  vocalCord: [4.4, 1, -1.6],
-  arytenoid: [-5.5, -9.5, -10.4],
+  epiglottis: [0, 11.4, -16.8],
+  vocalCord: [4.8, 1, -1.5],
+  arytenoid: [-6, -9, -10.6],
 };
 
-const CORD_RADIUS_MM = 1.9;
+const CORD_RADIUS_MM = 1.4;
 
 function createFold(start, startRadiusMm, end, endRadiusMm) {
   return createCapsule(
@@ -28,10 +28,10 @@ function createFold(start, startRadiusMm, end, endRadiusMm) {
   );
 }
 
-const FALSE_CORD = createFold([3.4, 12.5, -4.6], 2.7, [12.2, -5, -4.2], 3.9);
-const CORNICULATE = createFold([5, -10.6, -7.2], 3.5, [7, -9.6, -1], 4.1);
-const CUNEIFORM = createFold([10.2, -6.4, -9.2], 3, [11.4, -5, -4], 3.3);
-const TUBERCLE = createFold([0, 15.4, -11], 2.6, [0, 14.6, -6.5], 3.3);
+const FALSE_CORD = createFold([3.6, 12.8, -4.7], 2.6, [11.6, -4, -4], 3.1);
+const ARYTENOID = createFold([5.8, -10.2, -6.4], 3.7, [8.2, -7.6, -0.5], 4.2);
+const CUNEIFORM = createFold([9.4, -7, -5.6], 2.6, [11.2, -4.4, -8.4], 2.8);
+const TUBERCLE = createFold([0, 15, -10.5], 2.8, [0, 14.8, -6.5], 3.2);
 
 const measureSolid = (fold, lateral, anterior, caudal) =>
   -measureCapsule(fold, lateral, anterior, caudal);
@@ -53,27 +53,20 @@ function measurePharynx(lateral, anterior, caudal) {
 
 /** The lumen from the laryngeal inlet to the first tracheal ring. */
 function measureInnerTube(lateral, anterior, caudal) {
-  const inlet = smoothstep(-4, -19, caudal);
+  const inlet = smoothstep(-5, -17, caudal);
   const subglottis = smoothstep(2, 17, caudal);
-  const halfWidth = lerp(10.4 - 0.16 * inlet * (anterior - 2), 8, subglottis);
-  const halfLength = lerp(11 + 0.4 * inlet, 7.4, subglottis);
-  const center = lerp(2.2 + 0.6 * inlet, 0.9, subglottis);
-  return smoothMin(
-    measureEllipse(lateral, anterior - center, halfWidth, halfLength),
-    26 - caudal,
-    6,
-  );
+  const halfWidth = lerp(11 - inlet * (0.2 + 0.16 * anterior), 8, subglottis);
+  const halfLength = lerp(11 - 0.9 * inlet, 7.4, subglottis);
+  const center = lerp(2.2 - 1.3 * inlet, 0.9, subglottis);
+  return smoothMin(measureEllipse(lateral, anterior - center, halfWidth, halfLength), 26 - caudal, 6);
 }
 
 /** The outside of the larynx, whose sloping rim forms the aryepiglottic folds and the epiglottis. */
 function measureOutsideOfLarynx(lateral, anterior, caudal, innerTubeMm) {
-  const wallThickness = lerp(2.6, 6.5, smoothstep(-17, 0, caudal));
-  const rim =
-    -5.2 -
-    0.42 * (anterior + 9) -
-    4.2 * smoothstep(5, 13, anterior) +
-    1.2 * smoothstep(5, 0, lateral) * smoothstep(-4, -8, anterior);
-  return smoothMax(-innerTubeMm - wallThickness, (rim - caudal) * 0.8, 2.6);
+  const wallThickness = lerp(2.1, 7, smoothstep(-13, 3, caudal));
+  const notch = 1.6 * smoothstep(5, 0, lateral) * smoothstep(-4, -8, anterior);
+  const rim = -6.4 - 0.24 * (anterior + 9) - 5.6 * smoothstep(2, 10, anterior) + notch;
+  return smoothMax(-innerTubeMm - wallThickness, (rim - caudal) * 0.75, 2.6);
 }
 
 /** Distance to the true cord: a shelf with a rounded free edge along one side of the V. */
@@ -87,7 +80,8 @@ export function measureVocalCord(lateral, anterior, caudal) {
 
 /** Distance to the wall of the upper airway, positive in the lumen. */
 export function measureUpperAirway(right, anterior, caudal) {
-  const lateral = Math.sqrt(right * right + 0.04);
+  // A slight bend keeps the two sides from being mirror images.
+  const lateral = Math.hypot(right + 0.5 * Math.sin(0.2 * anterior) * smoothstep(-2, -12, caudal), 0.2);
   const innerTube = measureInnerTube(lateral, anterior, caudal);
   const outside = smoothMin(
     measurePharynx(lateral, anterior, caudal),
@@ -95,9 +89,10 @@ export function measureUpperAirway(right, anterior, caudal) {
     2.5,
   );
   let distanceMm = smoothMax(outside, smoothMin(innerTube, caudal + 30, 2), 2.4);
-  distanceMm = smoothMin(distanceMm, measureSolid(CORNICULATE, lateral, anterior, caudal), 1.8);
-  distanceMm = smoothMin(distanceMm, measureSolid(CUNEIFORM, lateral, anterior, caudal), 1.8);
+  distanceMm = smoothMin(distanceMm, measureSolid(ARYTENOID, lateral, anterior, caudal), 3.2);
+  distanceMm = smoothMin(distanceMm, measureSolid(CUNEIFORM, lateral, anterior, caudal), 2.2);
   distanceMm = smoothMin(distanceMm, measureSolid(TUBERCLE, lateral, anterior, caudal), 2.5);
-  distanceMm = smoothMin(distanceMm, measureSolid(FALSE_CORD, lateral, anterior, caudal), 2);
-  return smoothMin(distanceMm, measureVocalCord(lateral, anterior, caudal), 0.5);
+  distanceMm = smoothMin(distanceMm, measureSolid(FALSE_CORD, lateral, anterior, caudal), 2.6);
+  const cordBlendMm = lerp(0.5, 2.5, smoothstep(-2, -7, anterior));
+  return smoothMin(distanceMm, measureVocalCord(lateral, anterior, caudal), cordBlendMm);
 }

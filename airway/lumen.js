@@ -10,10 +10,10 @@ import { measureCapsule, measureTube, nearest } from './tubeDistance';
 const BLEND_BASE_MM = 0.3;
 const BLEND_PER_RADIUS = 0.11;
 const MAX_BLEND_MM = 1.4;
-const RELIEF_BASE_MM = 0.1;
-const RELIEF_PER_RADIUS = 0.035;
+const RELIEF_BASE_MM = 0.2;
+const RELIEF_PER_RADIUS = 0.028;
 const LARYNX_BLEND_MM = 2;
-const LARYNX_RELIEF_MM = 0.16;
+const LARYNX_RELIEF_MM = 0.2;
 // The sculpted upper airway ends this far below the glottis.
 const LARYNX_REACH_MM = 32;
 

@@ -19,3 +19,6 @@ export const RING_COUNT_RANGE = 100;
 export const CURVATURE_RANGE_PER_MM = 1.5;
 export const RADIUS_RANGE_MM = 10;
 export const ADDUCTION_RANGE_MM = 8;
+
+/** A wall fades to black at this many of its lumen radii, so farther chunks need not be drawn. */
+export const LIGHT_REACH_RADII = 17;

@@ -118,8 +118,6 @@ void main() {
   if (blur + spray + blood + contact > 0.0) color = sampleSoiledLens(grain);
   else color = sampleSmoothed(toScene(vImage));
 
-  float radiusSquared = dot(vImage, vImage);
-  color *= 1.0 - radiusSquared * (vec3(0.07, 0.085, 0.095) + 0.105 * radiusSquared);
   color += (grain - 0.5) * 0.018;
 
   float outside = (abs(vImage.x) + abs(vImage.y) - MASK_DIAGONAL_LIMIT) / imagePixelSize;

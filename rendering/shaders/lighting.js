@@ -1,39 +1,48 @@
 // The light guide beside the lens, and the camera's response. Colours are linear until encodeColor.
 export const LIGHTING = /* glsl */ `
+uniform mat4 viewMatrix;
 uniform vec3 cameraPosition;
 uniform float exposureDistanceMm;
 
 // Light that has bounced off the mucosa or passed through it is red, so shadows are never grey.
-const vec3 SCATTER_TINT = vec3(1.0, 0.60, 0.47);
-const vec3 HIGHLIGHT_COLOR = vec3(1.0, 0.95, 0.88);
+const vec3 SCATTER_TINT = vec3(1.0, 0.56, 0.42);
+const vec3 DISTAL_TINT = vec3(1.0, 0.86, 0.68);
+const vec3 HIGHLIGHT_COLOR = vec3(1.0, 0.94, 0.88);
 
 struct Light {
   vec3 direction;
-  float intensity;
+  vec3 color;
 };
 
 Light getLight(vec3 position) {
   vec3 toCamera = cameraPosition - position;
   float distanceMm = length(toCamera);
+  vec3 direction = toCamera / distanceMm;
   float ratio = distanceMm / exposureDistanceMm;
-  return Light(toCamera / distanceMm, 1.0 / (0.42 + ratio * ratio * (0.62 + 0.30 * ratio)));
+  float falloff = 1.0 / (0.26 + ratio * ratio * (0.62 + 0.36 * ratio));
+  // The beam is brightest on the axis, which leaves the corners of the image darker.
+  float axial = max(dot(direction, vec3(viewMatrix[0].z, viewMatrix[1].z, viewMatrix[2].z)), 0.0);
+  float beam = 0.04 + 1.5 * axial * axial;
+  return Light(direction, falloff * beam * mix(DISTAL_TINT, vec3(1.0), min(2.0 * falloff, 1.0)));
 }
 
 vec3 shadeTissue(vec3 albedo, vec3 normal, Light light) {
-  float facing = max(dot(normal, light.direction), 0.0);
-  return albedo * light.intensity * (1.02 * facing + 0.26 * SCATTER_TINT);
+  float facing = dot(normal, light.direction);
+  float scattered = 0.30 + 0.16 * facing;
+  return albedo * light.color * (0.74 * max(facing, 0.0) + scattered * SCATTER_TINT);
 }
 
-// A broad sheen and the small, sharp reflections of the light guide in the film of mucus.
+// A broad sheen, and the small, sharp reflections of the light guide in the film of mucus.
 vec3 shadeFilm(vec3 filmNormal, float wetness, Light light) {
-  float facing = max(dot(filmNormal, light.direction), 0.0);
-  float facing4 = facing * facing * facing * facing;
-  float facing16 = facing4 * facing4 * facing4 * facing4;
-  float glint = smoothstep(0.9895, 0.9985, facing);
-  return HIGHLIGHT_COLOR * light.intensity * (0.075 * facing16 + 3.6 * wetness * glint * glint);
+  float deviation = 1.0 - max(dot(filmNormal, light.direction), 0.0);
+  float sheen = 0.085 * exp2(-13.0 * deviation);
+  float glint = 0.22 * exp2(-70.0 * deviation) + 5.0 * exp2(-520.0 * deviation);
+  return HIGHLIGHT_COLOR * light.color * (sheen + wetness * glint);
 }
 
+// Nearly linear, with a short shoulder, like a video processor: bright mucosa stays saturated.
 vec4 encodeColor(vec3 color) {
-  return vec4(sqrt(1.0 - exp(-1.55 * color)), 1.0);
+  vec3 squared = color * color;
+  return vec4(sqrt(color * inversesqrt(0.62 + squared)), 1.0);
 }
 `;

@@ -1,6 +1,7 @@
 import {
   ADDUCTION_RANGE_MM,
   CURVATURE_RANGE_PER_MM,
+  LIGHT_REACH_RADII,
   MESH_CENTER,
   POSITION_RANGE_MM,
   RADIUS_RANGE_MM,
@@ -12,7 +13,7 @@ import { TISSUE } from './tissue';
 
 export const WALL_VERTEX_SHADER = /* glsl */ `
 ${HEADER}
-${declareConstants({ ADDUCTION_RANGE_MM, CURVATURE_RANGE_PER_MM, MESH_CENTER, POSITION_RANGE_MM, RADIUS_RANGE_MM, RING_COUNT_RANGE })}
+${declareConstants({ ADDUCTION_RANGE_MM, CURVATURE_RANGE_PER_MM, LIGHT_REACH_RADII, MESH_CENTER, POSITION_RANGE_MM, RADIUS_RANGE_MM, RING_COUNT_RANGE })}
 uniform mat4 projectionMatrix;
 uniform mat4 viewMatrix;
 uniform vec3 cameraPosition;
@@ -39,7 +40,9 @@ void main() {
   vPosition = vec4(position, packedPosition.w * RING_COUNT_RANGE);
   vNormal = vec4(packedNormal.xyz, packedNormal.w * CURVATURE_RANGE_PER_MM);
   vAxis = vec4(packedAxis.xyz, radiusMm);
-  vWall = packedWall;
+  float cameraDistanceMm = distance(position, cameraPosition);
+  float reach = smoothstep(0.0, 0.6, 1.0 - cameraDistanceMm / (LIGHT_REACH_RADII * radiusMm));
+  vWall = vec4(packedWall.xyz, packedWall.w * reach);
   vLarynx = packedLarynx.xyz;
 
   // The membrane moves most. Spurs and the wall under a lesion keep still.
@@ -50,7 +53,7 @@ void main() {
               + larynxRight * packedLarynx.w * ADDUCTION_RANGE_MM * cordClosure;
 
   // A vertex covers less than half of its distance to the camera, so the wall never reaches it.
-  float limitMm = 0.45 * max(distance(position, cameraPosition) - 0.6, 0.0);
+  float limitMm = 0.45 * max(cameraDistanceMm - 0.6, 0.0);
   motion *= limitMm / max(length(vec2(limitMm, length(motion))), 1e-4);
   gl_Position = projectionMatrix * viewMatrix * vec4(position + motion, 1.0);
 }
@@ -96,11 +99,11 @@ Relief getRelief(float blotch, float spur) {
   vec2 coordinate = vec2(angle / TURN, vPosition.w / RINGS_PER_TILE) + (blotch - 0.5) * vec2(0.012, 0.02);
   vec4 texel = textureLod(reliefMap, coordinate, 0.0);
 
-  float largeAirway = smoothstep(2.6, 7.5, vAxis.w);
+  float largeAirway = smoothstep(2.0, 8.5, vAxis.w);
   float posterior = smoothstep(0.55, 0.80, vWall.y + 0.25 * (blotch - 0.5));
   float membrane = vWall.z * posterior;
-  float rings = (1.0 - posterior * max(vWall.z, 0.7)) * mix(0.26, 1.0, largeAirway);
-  float folds = max(membrane, (1.0 - largeAirway) * (0.22 + 0.5 * posterior));
+  float rings = (1.0 - posterior * max(vWall.z, 0.7)) * mix(0.16, 1.0, largeAirway * largeAirway);
+  float folds = max(membrane, (1.0 - largeAirway) * (0.3 + 0.5 * posterior));
 
   // Both fade where airways merge, and before they become finer than a pixel.
   vec2 pixelSize = vec2(fwidth(vPosition.w), 5.4 * length(fwidth(vWall.xy)));
@@ -114,12 +117,12 @@ vec3 getAlbedo(vec4 coarse, vec4 fine, Relief relief, float spur) {
   vec3 albedo = mix(MUCOSA_RED, MUCOSA_SALMON, smoothstep(0.2, 0.72, blotch));
   albedo = mix(albedo, LARYNX_COLOR * (0.75 + 0.5 * blotch), 0.75 * vLarynx.x);
   float cartilage = relief.strength.x * relief.height.x * relief.height.x;
-  albedo = mix(albedo, CARTILAGE_COLOR, 0.62 * cartilage + 0.42 * relief.strength.y * relief.height.y);
-  albedo = mix(albedo, SPUR_COLOR, spur * (0.62 - 0.4 * vLarynx.x));
+  albedo = mix(albedo, CARTILAGE_COLOR, 0.55 * cartilage + 0.42 * relief.strength.y * relief.height.y);
+  albedo = mix(albedo, SPUR_COLOR, spur * (0.45 - 0.3 * vLarynx.x));
   albedo = mix(albedo, EPIGLOTTIS_COLOR, 0.7 * vLarynx.z);
 
   float coarseShare = mix(0.45, 0.95, smoothstep(2.5, 7.0, vAxis.w));
-  float vessels = (coarseShare * coarse.r + 0.55 * fine.r) * (1.55 - 1.6 * coarse.g);
+  float vessels = (coarseShare * coarse.r + 0.7 * fine.r) * (1.75 - 1.7 * coarse.g);
   vessels *= (1.0 - 0.6 * cartilage) * (1.0 - 0.55 * spur) * (1.0 - 0.35 * vLarynx.x + 0.6 * vLarynx.z);
   albedo = mix(albedo, VESSEL_COLOR, clamp(0.85 * vessels, 0.0, 0.8));
   albedo = mix(albedo, CORD_COLOR, vLarynx.y * (0.95 - 0.35 * fine.r));
@@ -141,7 +144,7 @@ void main() {
   vec3 along = cross(around, normal);
   vec2 slope = relief.slope * relief.strength * vec2(1.15, 0.95);
   vec3 unevenness = vec3(coarse.ba - 0.5, fine.b - 0.5);
-  normal = normalize(normal - along * slope.x - around * slope.y + 0.16 * unevenness);
+  normal = normalize(normal - along * slope.x - around * slope.y + 0.24 * unevenness);
 
   float blood = getBloodCover(position, coarse.g);
   vec3 albedo = mix(getAlbedo(coarse, fine, relief, spur), BLOOD_COLOR, 0.94 * blood);
@@ -149,8 +152,8 @@ void main() {
   albedo *= 1.0 - hollow * vec3(0.42, 0.58, 0.58);
 
   Light light = getLight(position);
-  light.intensity *= vWall.w;
-  vec3 filmNormal = normalize(normal + 0.55 * unevenness + 0.75 * (fine.abg - 0.5));
+  light.color *= vWall.w;
+  vec3 filmNormal = normalize(normal + 0.9 * unevenness + 1.15 * (fine.abg - 0.5));
   float wetness = smoothstep(0.36, 0.6, fine.g + 0.2 * spur + 0.3 * blood);
   fragmentColor = encodeColor(shadeTissue(albedo, normal, light) + shadeFilm(filmNormal, wetness, light));
 }

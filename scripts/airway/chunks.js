@@ -4,6 +4,7 @@ import { vec3 } from 'gl-matrix';
 import { sampleRoute } from '../../airway/centerline';
 import { locatePoint } from '../../airway/location';
 import { getNodes } from '../../airway/tree';
+import { LIGHT_REACH_RADII } from '../../rendering/vertexFormat';
 import { createRandom, shuffleItems } from '../../utils/random';
 
 const CHUNK_LENGTH_MM = 14;
@@ -42,8 +43,10 @@ export function splitIntoChunks(vertices, indices) {
   return [...chunksByTube.values()].flatMap((sections) => [...sections.values()]);
 }
 
-function isSegmentClear(measure, from, to) {
+function isVertexVisible(measure, vertex, to) {
+  const from = liftFromWall(vertex);
   const lengthMm = vec3.distance(from, to);
+  if (lengthMm > LIGHT_REACH_RADII * vertex.radiusMm) return false;
   const point = [0, 0, 0];
   for (let travelledMm = 0; travelledMm < lengthMm;) {
     const clearanceMm =
@@ -65,7 +68,7 @@ export function findVisibleChunks(field, vertices, chunks) {
       chunk,
       shuffleItems(random, [...new Set(chunk.indices)])
         .slice(0, TARGET_COUNT)
-        .map((index) => liftFromWall(vertices[index])),
+        .map((index) => vertices[index]),
     ]),
   );
 
@@ -86,7 +89,7 @@ export function findVisibleChunks(field, vertices, chunks) {
         tested.add(candidate);
         const targets = targetsByChunk.get(candidate);
         if (
-          targets.some((to) => viewpoints.some((from) => isSegmentClear(field.measure, to, from)))
+          targets.some((vertex) => viewpoints.some((viewpoint) => isVertexVisible(field.measure, vertex, viewpoint)))
         ) {
           visible.add(candidate);
         }

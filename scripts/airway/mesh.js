@@ -1,6 +1,7 @@
+import { vec3 } from 'gl-matrix';
 import { MeshoptSimplifier } from 'meshoptimizer';
 
-import { computeGradient } from '../../airway/lumen';
+import { computeGradient, deepest } from '../../airway/lumen';
 import { getNode } from '../../airway/tree';
 import {
   ADDUCTION_RANGE_MM,
@@ -18,8 +19,8 @@ import { sampleWall } from './wallSample';
 import { createWholeField } from './wholeField';
 
 const CELL_SIZE_MM = 0.34;
-const TRIANGLE_COUNT = 120000;
-const NORMAL_WEIGHT = 0.35;
+const TRIANGLE_COUNT = 104000;
+const NORMAL_WEIGHT = 0.2;
 const MAX_VERTEX_COUNT = 2 ** 16 - 1;
 
 const PACKERS = {
@@ -51,13 +52,18 @@ function encodeAttribute(name, vertices) {
   );
 }
 
+/** Normals count for less in the subsegments, so that fewer triangles are spent there. */
+function getDetailWeight(tube) {
+  if (!tube.subsegment) return 1;
+  return tube === tube.subsegment ? 0.45 : 0.1;
+}
+
 async function simplifySurface(field, { positions, indices }) {
   const normals = new Float32Array(positions.length);
   for (let index = 0; index < positions.length / 3; index += 1) {
-    normals.set(
-      computeGradient(field.measure, getPosition(positions, index), CELL_SIZE_MM / 2),
-      3 * index,
-    );
+    const position = getPosition(positions, index);
+    const normal = computeGradient(field.measure, position, CELL_SIZE_MM / 2);
+    normals.set(vec3.scale(normal, normal, getDetailWeight(deepest.tube)), 3 * index);
   }
   await MeshoptSimplifier.ready;
   const weights = Array(3).fill(NORMAL_WEIGHT);

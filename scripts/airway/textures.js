@@ -26,11 +26,11 @@ function createTexture(size, getChannels) {
 function createDetailTexture(random) {
   const vessels = drawVessels(random, DETAIL_SIZE_PX);
   const sampleBlotches = createFractalNoise(random, [
-    [3, 0.2],
+    [3, 0.15],
     [7, 0.16],
-    [16, 0.11],
-    [40, 0.07],
-    [110, 0.05],
+    [16, 0.12],
+    [40, 0.1],
+    [110, 0.09],
   ]);
   const slopeSamplers = [0, 1].map(() =>
     createFractalNoise(random, [
@@ -56,9 +56,9 @@ function createReliefTexture(random) {
   const sampleFoldDepth = createNoise(random, 30, 3);
 
   function getRingHeight(u, v) {
-    const wave = Math.cos(2 * Math.PI * (v * RINGS_PER_TILE + 0.2 * sampleRingShift(u, v)));
-    const groove = smoothstep(0.55 + 0.4 * sampleRingWidth(u, v), -1.25, wave);
-    return 1 - groove * (0.8 + 0.3 * sampleRingDepth(u, v));
+    const wave = Math.cos(2 * Math.PI * (v * RINGS_PER_TILE + 0.15 * sampleRingShift(u, v)));
+    const groove = smoothstep(0.85 + 0.5 * sampleRingWidth(u, v), -1.35, wave);
+    return 1 - groove * (0.76 + 0.42 * sampleRingDepth(u, v));
   }
 
   function getFoldHeight(u, v) {

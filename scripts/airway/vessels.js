@@ -4,9 +4,10 @@ const STEP_PX = 0.6;
 const MIN_WIDTH_PX = 0.3;
 // Each layer is [tree count, starting width in px, opacity, blur in px]. Deep vessels are soft.
 const LAYERS = [
-  [7, 3.4, 0.3, 2.6],
-  [20, 1.55, 0.95, 0.55],
-  [110, 0.75, 0.55, 0.55],
+  [16, 3, 0.26, 3],
+  [26, 1.6, 0.9, 0.5],
+  [300, 0.85, 0.6, 0.45],
+  [1500, 0.45, 0.42, 0.45],
 ];
 
 /** Draws tileable branching vessels as tapering random walks. Returns opacity per pixel. */
@@ -32,7 +33,7 @@ export function drawVessels(random, size) {
     let curvature = 0;
     for (let lengthPx = 0; widthPx > MIN_WIDTH_PX; lengthPx += STEP_PX) {
       // The deviation is pulled back to zero, so a vessel meanders but never closes a loop.
-      curvature = 0.9 * curvature + drawBetween(random, -0.055, 0.055) - 0.006 * deviation;
+      curvature = 0.86 * curvature + drawBetween(random, -0.045, 0.045) - 0.004 * deviation;
       deviation += curvature;
       const heading = start.heading + deviation;
       x += STEP_PX * Math.cos(heading);

@@ -10,6 +10,7 @@ import { clamp, lerp, smoothstep } from '../../utils/math';
 
 const NORMAL_STEP_MM = 0.12;
 const CURVATURE_STEP_MM = 0.9;
+const OCCLUSION_DISTANCES_MM = [0.8, 2, 4, 7];
 const AXES = [
   [1, 0, 0],
   [0, 1, 0],
@@ -83,6 +84,14 @@ function measureCurvature(measure, position) {
   );
 }
 
+/** Ambient occlusion: 1 on an open surface, less in a recess such as a piriform sinus. */
+function measureOpenness(measure, position, normal) {
+  const ratios = OCCLUSION_DISTANCES_MM.map(
+    (distanceMm) => clamp(measure(vec3.scaleAndAdd([], position, normal, distanceMm)) / distanceMm, 0, 1),
+  );
+  return lerp(0.25, 1, smoothstep(0.05, 0.85, ratios.reduce((sum, ratio) => sum + ratio) / ratios.length));
+}
+
 /** Cartilages are 4.6 mm apart in the trachea and closer together in the bronchi. */
 function countRings(depthMm) {
   const pastCarinaMm = Math.max(0, depthMm - getNode('CARINA').forkDepthMm);
@@ -97,13 +106,13 @@ function sampleLarynx(position) {
   const larynx = smoothstep(15, 7, caudal);
   const cord =
     smoothstep(0.45, 0.05, measureVocalCord(lateral, anterior, caudal)) *
-    smoothstep(edgeMm + 6, edgeMm + 3.6, lateral) *
-    smoothstep(-8.5, -4, anterior) *
+    smoothstep(edgeMm + 5.4, edgeMm + 2.8, lateral) *
+    smoothstep(-7.5, -2, anterior) *
     smoothstep(4.5, 1.5, caudal);
   const epiglottis =
     smoothstep(6, 12, anterior) *
     smoothstep(-8, -17, caudal) *
-    smoothstep(21, 18, Math.hypot(lateral, anterior));
+    smoothstep(17, 15, Math.hypot(lateral, anterior));
   const mobility =
     smoothstep(edgeMm + 13, edgeMm + 2, lateral) *
     smoothstep(12, 3, caudal) *
@@ -118,14 +127,15 @@ export function sampleWall(field, position) {
     field.findTubes(position),
     position,
   );
+  const normal = computeGradient(field.measure, position, NORMAL_STEP_MM);
   const upper = sampleLarynx(position);
   const tubeCurvature = (1 - upper.larynx) / radiusMm;
   return {
     position,
-    normal: computeGradient(field.measure, position, NORMAL_STEP_MM),
+    normal,
     curvature: measureCurvature(field.measure, position) + tubeCurvature,
     ringCount: countRings(depthMm),
-    brightness: smoothstep(20, 7, pastEndMm),
+    brightness: smoothstep(21, 6, pastEndMm) * lerp(1, measureOpenness(field.measure, position, normal), upper.larynx),
     tube,
     axis,
     depthMm,
