@@ -52,15 +52,51 @@ export const schemeColors = { light: lightColors, scope: scopeColors };
 
 export const primaryGradient = ['#2563EB', '#0277B5'];
 
-/** `solid` fills shapes, `text` is legible on `tint` and on white, `onDark` on scope screens. */
+/** `solid` fills shapes. `icon` and `text` go on `tint` or white, and `onDark` on scope screens. */
 export const tones = {
-  primary: { solid: '#2563EB', text: '#1D4ED8', tint: '#EFF6FF', onDark: '#93C5FD' },
-  info: { solid: '#0EA5E9', text: '#0369A1', tint: '#E0F2FE', onDark: '#38BDF8' },
-  success: { solid: '#10B981', text: '#047857', tint: '#DCFCE7', onDark: '#34D399' },
-  warning: { solid: '#F59E0B', text: '#92400E', tint: '#FEF3C7', onDark: '#FBBF24' },
-  danger: { solid: '#EF4444', text: '#B91C1C', tint: '#FEE2E2', onDark: '#F87171' },
-  violet: { solid: '#7C3AED', text: '#6D28D9', tint: '#EDE9FE', onDark: '#C4B5FD' },
-  neutral: { solid: '#94A3B8', text: '#475569', tint: '#F1F5F9', onDark: '#CBD5E1' },
+  primary: {
+    solid: '#2563EB',
+    icon: '#2563EB',
+    text: '#1D4ED8',
+    tint: '#EFF6FF',
+    onDark: '#93C5FD',
+  },
+  info: { solid: '#0EA5E9', icon: '#0284C7', text: '#0369A1', tint: '#E0F2FE', onDark: '#38BDF8' },
+  success: {
+    solid: '#10B981',
+    icon: '#059669',
+    text: '#047857',
+    tint: '#DCFCE7',
+    onDark: '#34D399',
+  },
+  warning: {
+    solid: '#F59E0B',
+    icon: '#D97706',
+    text: '#92400E',
+    tint: '#FEF3C7',
+    onDark: '#FBBF24',
+  },
+  danger: {
+    solid: '#EF4444',
+    icon: '#DC2626',
+    text: '#B91C1C',
+    tint: '#FEE2E2',
+    onDark: '#F87171',
+  },
+  violet: {
+    solid: '#7C3AED',
+    icon: '#7C3AED',
+    text: '#6D28D9',
+    tint: '#EDE9FE',
+    onDark: '#C4B5FD',
+  },
+  neutral: {
+    solid: '#94A3B8',
+    icon: '#475569',
+    text: '#475569',
+    tint: '#F1F5F9',
+    onDark: '#CBD5E1',
+  },
 };
 
 /** Equivalent lobes share a colour: `middle` is also the lingula. */

@@ -19,10 +19,10 @@ export function useColors() {
   return useScheme() === 'scope' ? scopeColors : lightColors;
 }
 
-/** Returns the `solid`, `text` and `tint` colours of `tone` in the current scheme. */
+/** Returns the `solid`, `icon`, `text` and `tint` colours of `tone` in the current scheme. */
 export function useTone(tone = 'primary') {
-  const { solid, text, tint, onDark } = tones[tone];
+  const { solid, icon, text, tint, onDark } = tones[tone];
   return useScheme() === 'scope'
-    ? { solid, text: onDark, tint: `${solid}${DARK_TINT_ALPHA_HEX}` }
-    : { solid, text, tint };
+    ? { solid, icon: onDark, text: onDark, tint: `${solid}${DARK_TINT_ALPHA_HEX}` }
+    : { solid, icon, text, tint };
 }
