@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { transformSync } from 'esbuild';
 
 import airwayRecords from '../../assets/airway.json';
 import en from '../../locales/en';
@@ -24,20 +23,13 @@ function listDates() {
   );
 }
 
-/** Minifying drops the comments, which leaves literals as the only text beyond ASCII. */
-function listMinifiedSources() {
-  return readAppSources().map(
-    (source) => transformSync(source, { loader: 'jsx', minify: true, charset: 'utf8' }).code,
-  );
-}
-
 /** Returns every character that the app can display, sorted and without control characters. */
 export function listDisplayedCharacters() {
   const text = [
     JSON.stringify([en, ja, airwayRecords]),
     ...listPrintableAscii(),
     ...listDates(),
-    ...listMinifiedSources(),
+    ...readAppSources(),
   ].join('');
   return [...new Set(text)].filter((character) => character >= ' ').sort();
 }
