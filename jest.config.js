@@ -2,11 +2,10 @@ const expoPreset = require('jest-expo/jest-preset');
 
 const LOGIC_DIRECTORIES = '{airway,assets,locales,rendering,simulation,storage,utils}';
 const APP_DIRECTORIES = '{acceptance,components,screens,store}';
-const ES_MODULE_PACKAGES = ['three', 'expo-three', 'fontkit', 'brotli', 'dfa', 'unicode-'];
 
 const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
 const transformIgnorePatterns = [
-  expoIgnorePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+  expoIgnorePattern.replace('(?!(', '(?!(three|expo-three|'),
   ...otherIgnorePatterns,
 ];
 

@@ -6,6 +6,7 @@ import DisclaimerDialog from '../components/title/DisclaimerDialog';
 import LanguageToggle from '../components/title/LanguageToggle';
 import TitleHero from '../components/title/TitleHero';
 import TitleMenu from '../components/title/TitleMenu';
+import usePreloadedAirwayAssets from '../components/title/usePreloadedAirwayAssets';
 import AppText from '../components/ui/AppText';
 import Screen from '../components/ui/Screen';
 import useLayout from '../components/ui/useLayout';
@@ -14,6 +15,7 @@ import { spacing } from '../constants/theme';
 export default function TitleScreen() {
   const { t } = useTranslation();
   const { isLandscape, isCompact } = useLayout();
+  usePreloadedAirwayAssets();
 
   const footnote = (
     <AppText variant={isCompact ? 'micro' : 'caption'} isSecondary align="center">
