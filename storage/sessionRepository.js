@@ -1,6 +1,6 @@
 import { createKey, filterIds, RECORD_KINDS } from './keys';
 import { encodeRecord, readRecord } from './records';
-import { summarizeRun } from './runSummary';
+import { encodeRunEntries } from './runEntries';
 import { REPLAY_RECORD_SCHEMA } from './schemas/replay';
 import { RUN_RECORD_SCHEMA } from './schemas/run';
 import {
@@ -27,8 +27,6 @@ export function createSessionRepository(context) {
   const idsSinceClear = new Set();
   let summaryLoad = Promise.resolve();
   let lastSequence = 0;
-
-  const writeRecord = (kind, id, text) => keyValueStore.setItem(createKey(kind, id), text);
 
   function enqueueSessionJob(id, job) {
     idsSinceClear.add(id);
@@ -76,7 +74,7 @@ export function createSessionRepository(context) {
     saveAutosave(session) {
       const text = encodeRecord(session);
       return enqueueSessionJob(session.id, () =>
-        writeRecord(RECORD_KINDS.autosave, session.id, text),
+        keyValueStore.setItem(createKey(RECORD_KINDS.autosave, session.id), text),
       );
     },
 
@@ -87,10 +85,9 @@ export function createSessionRepository(context) {
       return enqueueSessionJob(id, async () => {
         await summaryLoad;
         sequence ??= allocateSequence(run);
-        const summary = summarizeRun(run);
-        await writeRecord(RECORD_KINDS.replay, id, encodeRecord(replay));
-        await writeRecord(RECORD_KINDS.run, id, encodeRecord({ sequence, run }));
-        await writeRecord(RECORD_KINDS.summary, id, encodeRecord({ sequence, summary }));
+        for (const [key, text] of encodeRunEntries(run, replay, sequence)) {
+          await keyValueStore.setItem(key, text);
+        }
         await keyValueStore.removeItem(createKey(RECORD_KINDS.autosave, id));
         unsavedRecords.delete(id);
       });
