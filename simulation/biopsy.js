@@ -1,6 +1,7 @@
 import { vec3 } from 'gl-matrix';
 
 import { castRay } from '../airway/distanceField';
+import { getNode } from '../airway/tree';
 import { toDegrees } from '../utils/math';
 import { projectPoint } from './lens';
 import { intersectSphere } from './lesion';
@@ -83,6 +84,13 @@ function findVisiblePoint(camera, viewDirection, lesion) {
   return null;
 }
 
+function isWithinSightRange(scope, lesion) {
+  return (
+    vec3.distance(scope.position, lesion.center) <= LIGHT_RANGE_MM &&
+    getNode(scope.nodeId).neighbors.includes(getNode(lesion.nodeId))
+  );
+}
+
 function selectCue(distanceCm, angleDeg) {
   if (distanceCm > FORCEPS_REACH_CM) return null;
   if (distanceCm > HIT_DISTANCE_CM) return 'closer';
@@ -91,7 +99,7 @@ function selectCue(distanceCm, angleDeg) {
 
 /** Tells whether `lesion` is visible from `scope`, and whether the forceps would hit it. */
 export function assessBiopsy(scope, lesion) {
-  if (vec3.distance(scope.position, lesion.center) > LIGHT_RANGE_MM) return NOT_VISIBLE;
+  if (!isWithinSightRange(scope, lesion)) return NOT_VISIBLE;
   const viewDirection = getViewDirection(scope);
   const point = findVisiblePoint(getCamera(scope), viewDirection, lesion);
   if (!point) return NOT_VISIBLE;

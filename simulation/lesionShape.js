@@ -2,25 +2,31 @@ import { vec3 } from 'gl-matrix';
 
 import { drawBetween } from '../utils/random';
 
-// Sizes are relative to the lesion's height. A body is a sphere whose top is at height 1; lobules
-// are centred just inside its surface, `lobuleTiltRad` away from the top.
+// The body is a sphere whose top is at height 1. Each lobule lies `lobuleTiltRad` from the top and
+// stands out of the body by `lobuleProminence` of its own radius. Pairs are ranges to draw from.
 const FORMS = {
   polypoid: {
     bodyRadius: 0.72,
     lobuleCount: 4,
-    lobuleRadius: [0.3, 0.42],
-    lobuleTiltRad: [0.9, 1.5],
+    lobuleRadius: [0.42, 0.54],
+    lobuleProminence: [0.2, 0.4],
+    lobuleTiltRad: [0.8, 1.4],
   },
   nodular: {
-    bodyRadius: 0.9,
+    bodyRadius: 0.95,
     lobuleCount: 7,
-    lobuleRadius: [0.3, 0.46],
+    lobuleRadius: [0.32, 0.48],
+    lobuleProminence: [0.45, 0.8],
     lobuleTiltRad: [0.5, 1.4],
   },
-  pale: { bodyRadius: 1.25, lobuleCount: 5, lobuleRadius: [0.4, 0.55], lobuleTiltRad: [0.6, 1.2] },
+  pale: {
+    bodyRadius: 1.3,
+    lobuleCount: 5,
+    lobuleRadius: [0.45, 0.6],
+    lobuleProminence: [0.35, 0.65],
+    lobuleTiltRad: [0.6, 1.2],
+  },
 };
-/** How far a lobule stands out of the body, relative to the lobule's radius. */
-const LOBULE_PROMINENCE = [0.45, 0.8];
 const LOBULE_AZIMUTH_JITTER = 0.3;
 
 export const LESION_FORMS = Object.keys(FORMS);
@@ -35,7 +41,7 @@ function createLobule(random, form, body, index) {
     Math.sin(tiltRad) * Math.sin(azimuthRad),
     Math.cos(tiltRad),
   ];
-  const distance = body.radius - radius * (1 - drawBetween(random, ...LOBULE_PROMINENCE));
+  const distance = body.radius - radius * (1 - drawBetween(random, ...form.lobuleProminence));
   return { center: vec3.scaleAndAdd([], body.center, direction, distance), radius };
 }
 
