@@ -4,8 +4,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { ROUTES } from '../constants/routes';
 import CaseSetupScreen from '../screens/CaseSetupScreen';
+import CompareScreen from '../screens/CompareScreen';
+import ExplorationScreen from '../screens/ExplorationScreen';
 import HistoryScreen from '../screens/HistoryScreen';
 import ProcedureScreen from '../screens/ProcedureScreen';
+import QuizRoundScreen from '../screens/QuizRoundScreen';
+import QuizSetupScreen from '../screens/QuizSetupScreen';
 import ResultsScreen from '../screens/ResultsScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import TitleScreen from '../screens/TitleScreen';
@@ -37,6 +41,10 @@ export default function RootStack({ shouldOpenProcedure }) {
         <Stack.Screen name={ROUTES.procedure} component={ProcedureScreen} />
         <Stack.Screen name={ROUTES.tutorial} component={TutorialScreen} />
         <Stack.Screen name={ROUTES.results} component={ResultsScreen} />
+        <Stack.Screen name={ROUTES.exploration} component={ExplorationScreen} />
+        <Stack.Screen name={ROUTES.compare} component={CompareScreen} />
+        <Stack.Screen name={ROUTES.quizSetup} component={QuizSetupScreen} />
+        <Stack.Screen name={ROUTES.quizRound} component={QuizRoundScreen} />
         <Stack.Screen name={ROUTES.history} component={HistoryScreen} />
         <Stack.Screen name={ROUTES.settings} component={SettingsScreen} />
       </Stack.Navigator>

@@ -62,3 +62,7 @@ export function getLocatedAnswer(scope, targetNodeId) {
   const nodeId = scope.routeNodeId === targetNodeId ? targetNodeId : scope.nodeId;
   return nodeId === 'R_BASAL_DISTAL' ? 'R_BASAL' : nodeId;
 }
+
+export function countCorrectAnswers(answers) {
+  return answers.filter((answer) => answer.isCorrect).length;
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import FittedDiagram from '../diagram/FittedDiagram';
+import { SIDES } from '../explore/bronchusGroups';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import useLayout from '../ui/useLayout';
+import { countBronchi } from './comparisonPairs';
+
+/** Points of the window's height that the screen's header and the card's own text take. */
+const CHROME_HEIGHT = 140;
+
+export default function ComparisonFigure({ onNodePress }) {
+  const { t } = useTranslation();
+  const { height } = useLayout();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.headings}>
+        {SIDES.map((side) => (
+          <AppText key={side} variant="label" align="center" style={styles.heading}>
+            {t('explore.comparison.sideHeading', {
+              side: t(`anatomy.sides.${side}`),
+              total: countBronchi(side),
+            })}
+          </AppText>
+        ))}
+      </View>
+      <FittedDiagram maxHeight={height - CHROME_HEIGHT} onNodePress={onNodePress} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, padding: spacing.md },
+  headings: { flexDirection: 'row' },
+  heading: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { SIDES } from '../explore/bronchusGroups';
+import ColorScheme from '../ui/ColorScheme';
+import Sheet from '../ui/Sheet';
+import useLayout from '../ui/useLayout';
+import DifferenceList from './DifferenceList';
+import PairView from './PairView';
+
+const MAX_VIEW_SIZE = 340;
+/** Points of the window's height that the sheet needs besides the views. */
+const CHROME_HEIGHT = 180;
+
+/** The right and left endoscopic views of `pair`, side by side, on a scope screen's colours. */
+export default function PairSheet({ pair, onOpen, onDismiss }) {
+  const { t } = useTranslation();
+  const { width, height } = useLayout();
+  const columnWidth = (width - 2 * spacing.lg - spacing.sm) / 2;
+  const size = Math.floor(Math.min(columnWidth, height - CHROME_HEIGHT, MAX_VIEW_SIZE));
+
+  return (
+    <ColorScheme scheme="scope">
+      <Sheet
+        isVisible
+        testID="pair-sheet"
+        title={t(`explore.comparison.pairs.${pair.lobeGroup}.title`)}
+        onDismiss={onDismiss}
+      >
+        <View style={styles.views}>
+          {SIDES.map((side) => (
+            <PairView key={side} side={side} {...pair[side]} size={size} onOpen={onOpen} />
+          ))}
+        </View>
+        <DifferenceList lobeGroups={[pair.lobeGroup]} />
+      </Sheet>
+    </ColorScheme>
+  );
+}
+
+const styles = StyleSheet.create({
+  views: { flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,19 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import AirwayDiagram, { DIAGRAM_ASPECT_RATIO } from './AirwayDiagram';
+
+/** An `AirwayDiagram` as wide as its container, and no taller than `maxHeight`. */
+export default function FittedDiagram({ maxHeight, ...diagramProps }) {
+  const [width, setWidth] = useState(0);
+  const height = Math.min(width / DIAGRAM_ASPECT_RATIO, maxHeight);
+  return (
+    <View
+      testID="fitted-diagram"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={{ width: '100%', aspectRatio: DIAGRAM_ASPECT_RATIO, maxHeight }}
+    >
+      {width > 0 && <AirwayDiagram width={width} height={height} {...diagramProps} />}
+    </View>
+  );
+}

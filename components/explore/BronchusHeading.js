@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import useAnatomyNames from '../diagram/useAnatomyNames';
+import useScopeLayout from '../scope/useScopeLayout';
+import AppText from '../ui/AppText';
+
+/** A node's label, then its anatomical name where that says more, then `children`. */
+export default function BronchusHeading({ nodeId, children }) {
+  const { isCompact } = useScopeLayout();
+  const { getLabel, getAnatomicalName } = useAnatomyNames();
+  const label = getLabel(nodeId);
+  const anatomicalName = getAnatomicalName(nodeId);
+
+  return (
+    <View style={styles.row}>
+      <AppText
+        testID="current-node"
+        accessibilityRole="header"
+        variant={isCompact ? 'heading' : 'title'}
+        style={styles.text}
+      >
+        {label}
+      </AppText>
+      {anatomicalName !== label && (
+        <AppText variant={isCompact ? 'caption' : 'body'} isSecondary style={styles.text}>
+          {anatomicalName}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  text: { flexShrink: 1 },
+});

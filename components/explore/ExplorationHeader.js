@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import useScopeLayout from '../scope/useScopeLayout';
+import AppText from '../ui/AppText';
+import Button from '../ui/Button';
+import IconButton from '../ui/IconButton';
+
+const MIN_WIDTH_FOR_TITLE = 480;
+
+export default function ExplorationHeader({ onBack, onCompare, onJump }) {
+  const { t } = useTranslation();
+  const { header } = useScopeLayout();
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon="chevron-back"
+        accessibilityLabel={t('common.back')}
+        testID="back-button"
+        onPress={onBack}
+      />
+      <View style={styles.title}>
+        {header.width >= MIN_WIDTH_FOR_TITLE && (
+          <AppText variant="heading">{t('explore.title')}</AppText>
+        )}
+      </View>
+      <Button
+        isCompact
+        variant="secondary"
+        icon="swap-horizontal"
+        label={t('explore.compare')}
+        testID="compare-button"
+        onPress={onCompare}
+      />
+      <Button
+        isCompact
+        icon="list"
+        label={t('explore.jumpTo')}
+        testID="jump-button"
+        onPress={onJump}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1, paddingLeft: spacing.xs },
+});

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { lobeColors, spacing } from '../../constants/theme';
+import LegendLabel from '../diagram/LegendLabel';
+import Sheet from '../ui/Sheet';
+import { CENTRAL_NODE_IDS, getGroupNodes, LOBE_GROUPS, SIDES } from './bronchusGroups';
+import JumpRow from './JumpRow';
+
+/** Every bronchus, with equivalent lobes of the two lungs side by side. */
+export default function JumpSheet({ selectedNodeId, onSelect, onDismiss }) {
+  const { t } = useTranslation();
+
+  const renderGroup = (title, lobeGroup, nodeIds) => (
+    <View key={title} style={styles.group}>
+      <LegendLabel color={lobeColors[lobeGroup]} accessibilityRole="header">
+        {title}
+      </LegendLabel>
+      {nodeIds.map((nodeId) => (
+        <JumpRow
+          key={nodeId}
+          nodeId={nodeId}
+          isSelected={nodeId === selectedNodeId}
+          onPress={onSelect}
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <Sheet
+      isVisible
+      testID="jump-sheet"
+      title={t('explore.jumpTo')}
+      subtitle={t('explore.jumpSubtitle')}
+      onDismiss={onDismiss}
+    >
+      {LOBE_GROUPS.map((lobeGroup) => (
+        <View key={lobeGroup} style={styles.pair}>
+          {SIDES.map((side) =>
+            renderGroup(
+              t(`explore.groups.${side}.${lobeGroup}`),
+              lobeGroup,
+              getGroupNodes(side, lobeGroup).map((node) => node.id),
+            ),
+          )}
+        </View>
+      ))}
+      <View style={styles.pair}>
+        {renderGroup(t('explore.groups.C'), 'central', CENTRAL_NODE_IDS)}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: spacing.sm },
+  group: { flex: 1, gap: spacing.xs },
+});

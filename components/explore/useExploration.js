@@ -1,0 +1,91 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { getNode, isOnRoute } from '../../airway/tree';
+import { getLesion } from '../../simulation/lesion';
+import { createTour } from '../../simulation/tour';
+import { createLesionViewScope, createViewpointScope } from '../../simulation/viewpoint';
+import { useSettings } from '../../store/StoreProvider';
+import useFreeScope from '../scope/useFreeScope';
+
+const START_NODE_ID = 'CARINA';
+
+/** Whether a tip in `tipNodeId` is between the viewpoint of `target` and its entrance. */
+function isApproaching(tipNodeId, { nodeId, viewpointNodeId }) {
+  return isOnRoute(viewpointNodeId, tipNodeId) && isOnRoute(tipNodeId, getNode(nodeId).parentId);
+}
+
+/**
+ * The state of Free exploration. The route parameter `nodeId` requests a jump, and `caseSpec` adds
+ * that case's lesion. `aheadNodeId` is the jump's target for as long as the tip is heading for it.
+ */
+export default function useExploration({ nodeId: requestedNodeId, caseSpec } = {}) {
+  const navigation = useNavigation();
+  const operatorPosition = useSettings((settings) => settings.operatorPosition);
+  const [lesion] = useState(() => (caseSpec ? getLesion(caseSpec) : null));
+  const [target, setTarget] = useState(null);
+  const [cardNodeId, setCardNodeId] = useState(requestedNodeId ?? lesion?.nodeId ?? null);
+  const { channel, nodeId, isTouring, setScope, playTour, stopTour } = useFreeScope({
+    lesion,
+    createInitialScope: () =>
+      lesion && !requestedNodeId
+        ? createLesionViewScope(lesion, { operatorPosition })
+        : createViewpointScope(requestedNodeId ?? START_NODE_ID, { operatorPosition }),
+  });
+
+  const moveToViewpoint = useCallback(
+    (targetNodeId) => {
+      const viewpoint = createViewpointScope(targetNodeId, { operatorPosition });
+      const isBronchus = getNode(targetNodeId).side !== 'C';
+      setScope(viewpoint);
+      setTarget(isBronchus ? { nodeId: targetNodeId, viewpointNodeId: viewpoint.nodeId } : null);
+    },
+    [operatorPosition, setScope],
+  );
+
+  const jumpTo = useCallback(
+    (targetNodeId) => {
+      moveToViewpoint(targetNodeId);
+      setCardNodeId(targetNodeId);
+    },
+    [moveToViewpoint],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!requestedNodeId) return;
+      jumpTo(requestedNodeId);
+      // Cleared, so that coming back to this screen does not repeat the jump.
+      navigation.setParams({ nodeId: undefined });
+    }, [jumpTo, navigation, requestedNodeId]),
+  );
+
+  function showRoute(targetNodeId) {
+    // The opening of a main bronchus is seen from the start, so its tour continues into it.
+    const shouldEnter = getNode(targetNodeId).level === 'main';
+    const tour = createTour(targetNodeId, { operatorPosition, shouldEnter });
+    playTour(tour);
+    setTarget({ nodeId: targetNodeId, viewpointNodeId: tour.viewpoint.nodeId });
+    setCardNodeId(null);
+  }
+
+  const isTargetAhead = target && (isTouring || isApproaching(nodeId, target));
+  const aheadNodeId = isTargetAhead ? target.nodeId : null;
+  const headingNodeId = aheadNodeId ?? nodeId;
+
+  return {
+    channel,
+    lesion,
+    tipNodeId: nodeId,
+    aheadNodeId,
+    headingNodeId,
+    cardNodeId,
+    isTouring,
+    jumpTo,
+    showRoute,
+    stopTour,
+    returnToCarina: () => moveToViewpoint(START_NODE_ID),
+    openCard: () => setCardNodeId(headingNodeId),
+    closeCard: () => setCardNodeId(null),
+  };
+}

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+
+import { getNode } from '../../airway/tree';
+import { getLocatedAnswer, QUESTION_COUNT } from '../../simulation/quizRound';
+import { useSettings } from '../../store/StoreProvider';
+import { createTool } from '../explore/createTool';
+import MiniMap from '../explore/MiniMap';
+import ScopeStatus from '../explore/ScopeStatus';
+import EndoscopeView from '../scope/EndoscopeView';
+import ScopeLayout from '../scope/ScopeLayout';
+import FeedbackPanel from './FeedbackPanel';
+import NameQuestionPanel from './NameQuestionPanel';
+import QuizHeader from './QuizHeader';
+import useQuizScope from './useQuizScope';
+
+/** The current question of `round` (see `useQuizRound`), and its feedback once it is answered. */
+export default function QuizQuestion({ mode, round, onBack }) {
+  const { t } = useTranslation();
+  const showMiniMap = useSettings((settings) => settings.showMiniMap);
+  const { question, questionIndex, answers, answer, submitAnswer, showNextQuestion } = round;
+  const { nodeId, choiceNodeIds } = question;
+  const isAnswered = answer !== undefined;
+  const quizScope = useQuizScope({ mode, nodeId, isAnswered });
+  const { channel, tipNodeId } = quizScope;
+  const isSearching = mode === 'find' && !isAnswered;
+  const isInBronchus = getNode(tipNodeId).side !== 'C';
+
+  const findTools = [
+    createTool('confirm-location', 'location', {
+      label: t('quiz.find.confirm'),
+      variant: 'primary',
+      isDisabled: !isInBronchus,
+      onPress: () => submitAnswer(getLocatedAnswer(channel.getSnapshot().scope, nodeId)),
+    }),
+    createTool('carina', 'return-up-back', {
+      label: t('explore.toCarina'),
+      onPress: quizScope.returnToCarina,
+    }),
+    createTool('give-up', 'flag', {
+      label: t('quiz.find.giveUp'),
+      variant: 'outline',
+      onPress: () => submitAnswer(null),
+    }),
+  ];
+
+  const panel = isAnswered ? (
+    <FeedbackPanel
+      mode={mode}
+      answer={answer}
+      isLastQuestion={answers.length === QUESTION_COUNT}
+      onNext={showNextQuestion}
+    />
+  ) : (
+    <NameQuestionPanel
+      choiceNodeIds={choiceNodeIds}
+      quizScope={quizScope}
+      onAnswer={submitAnswer}
+    />
+  );
+
+  return (
+    <ScopeLayout
+      testID="quiz-question"
+      channel={channel}
+      tools={mode === 'find' ? findTools : []}
+      header={<QuizHeader questionIndex={questionIndex} answers={answers} onBack={onBack} />}
+      renderView={(size) => (
+        <EndoscopeView
+          channel={channel}
+          size={size}
+          isSteerable={isSearching}
+          labelMode={isAnswered ? 'all' : 'none'}
+          highlightedNodeId={isSearching ? null : nodeId}
+        />
+      )}
+      status={
+        <ScopeStatus
+          nodeId={nodeId}
+          message={t(isInBronchus ? 'quiz.find.inside' : 'quiz.find.outside')}
+        />
+      }
+      map={showMiniMap && <MiniMap colorBy="visited" labelMode="none" currentNodeId={tipNodeId} />}
+      panel={isSearching ? null : panel}
+    />
+  );
+}
