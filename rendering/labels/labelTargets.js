@@ -6,7 +6,6 @@ import { vec3 } from 'gl-matrix';
 import { LARYNX_LANDMARKS } from '../../airway/larynx';
 import { toAirwayPoint } from '../../airway/larynxFrame';
 import { getNode } from '../../airway/tree';
-import { getLesionMiddle } from '../../simulation/lesion';
 
 export const LESION_TARGET_ID = 'lesion';
 const GLOTTIS_NODE_ID = 'TRACHEA';
@@ -107,11 +106,10 @@ export function getOpeningTarget(nodeId) {
 }
 
 export function getLesionTarget(lesion) {
-  const middle = getLesionMiddle(lesion);
   const top = vec3.scaleAndAdd([], lesion.center, lesion.normal, lesion.heightMm);
   const outward = vec3.negate([], lesion.normal);
-  return createPointTarget(LESION_TARGET_ID, 'lesion', middle, lesion.radiusMm, outward, [
+  return createPointTarget(LESION_TARGET_ID, 'lesion', lesion.aimPoint, lesion.radiusMm, outward, [
     top,
-    middle,
+    lesion.aimPoint,
   ]);
 }
