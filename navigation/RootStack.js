@@ -10,6 +10,7 @@ import HistoryScreen from '../screens/HistoryScreen';
 import ProcedureScreen from '../screens/ProcedureScreen';
 import QuizRoundScreen from '../screens/QuizRoundScreen';
 import QuizSetupScreen from '../screens/QuizSetupScreen';
+import ReplayScreen from '../screens/ReplayScreen';
 import ResultsScreen from '../screens/ResultsScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import TitleScreen from '../screens/TitleScreen';
@@ -45,6 +46,7 @@ export default function RootStack({ shouldOpenProcedure }) {
         <Stack.Screen name={ROUTES.compare} component={CompareScreen} />
         <Stack.Screen name={ROUTES.quizSetup} component={QuizSetupScreen} />
         <Stack.Screen name={ROUTES.quizRound} component={QuizRoundScreen} />
+        <Stack.Screen name={ROUTES.replay} component={ReplayScreen} />
         <Stack.Screen name={ROUTES.history} component={HistoryScreen} />
         <Stack.Screen name={ROUTES.settings} component={SettingsScreen} />
       </Stack.Navigator>

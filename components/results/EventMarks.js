@@ -6,7 +6,7 @@ import { useScheme } from '../ui/ColorScheme';
 import { MARKED_EVENT_TONES } from './timelineEvents';
 
 /** Half the width of a mark. A time axis is inset by this much, so that no mark is clipped. */
-export const MARK_RADIUS = 4;
+const MARK_RADIUS = 4;
 
 // Each type has its own outline, so that colour is not the only signal. Paths start at the centre.
 const OUTLINES = {
@@ -22,6 +22,11 @@ export const MARKS_HEIGHT = 2 * LANE_HEIGHT;
 /** Returns the x of `timeMs` on a time axis that is `width` wide. */
 export function getTimeX(timeMs, durationMs, width) {
   return MARK_RADIUS + ((width - 2 * MARK_RADIUS) * timeMs) / Math.max(durationMs, 1);
+}
+
+/** The inverse of `getTimeX`. */
+export function getTimeAtX(x, durationMs, width) {
+  return (durationMs * (x - MARK_RADIUS)) / (width - 2 * MARK_RADIUS);
 }
 
 function MarkPath({ type, points }) {

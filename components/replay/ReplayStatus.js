@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { SEGMENT_TOTAL } from '../../airway/tree';
+import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
+import useAnatomyNames from '../diagram/useAnatomyNames';
+import EventSummary from '../results/EventSummary';
+import AppText from '../ui/AppText';
+import Pill from '../ui/Pill';
+
+/** Where the tip is and what happened last. Its height is constant, so the view never resizes. */
+export default function ReplayStatus({ store, style }) {
+  const { t } = useTranslation();
+  const { getLabel } = useAnatomyNames();
+  const nodeId = useStore(store, (state) => state.nodeId);
+  const visited = useStore(store, (state) => state.visitedSegmentCount);
+  const latestEvent = useStore(store, (state) => state.latestEvent);
+
+  return (
+    <View style={style}>
+      <View style={styles.row}>
+        <AppText variant="heading" numberOfLines={1} testID="current-node" style={styles.location}>
+          {getLabel(nodeId)}
+        </AppText>
+        <Pill
+          accessible
+          accessibilityLabel={t('procedure.location.segments', { visited, total: SEGMENT_TOTAL })}
+          label={`${visited}/${SEGMENT_TOTAL}`}
+        />
+      </View>
+      <View accessible testID="latest-event" style={[styles.row, styles.event]}>
+        {latestEvent ? (
+          <EventSummary event={latestEvent} numberOfLines={1} />
+        ) : (
+          <AppText variant="caption" isSecondary>
+            {t('results.replay.noEvent')}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  location: { flexShrink: 1 },
+  event: { height: MIN_TOUCH_TARGET },
+});

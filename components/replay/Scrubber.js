@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import { MIN_TOUCH_TARGET } from '../../constants/theme';
+import { formatDuration } from '../../utils/format';
+import { getTimeAtX } from '../results/EventMarks';
+import useMeasuredSize from '../results/useMeasuredSize';
+import AppText from '../ui/AppText';
+import ScrubberTrack from './ScrubberTrack';
+
+const ACCESSIBILITY_STEPS_MS = { increment: 5000, decrement: -5000 };
+const ACCESSIBILITY_ACTIONS = Object.keys(ACCESSIBILITY_STEPS_MS).map((name) => ({ name }));
+
+/** A touch seeks at once and holds playback, which resumes when the finger lifts. */
+function createScrubGesture(store, width) {
+  const { durationMs, seek, play } = store.getState();
+  const seekToTouch = ({ x }) => seek(getTimeAtX(x, durationMs, width), false);
+  let wasPlaying = false;
+  return Gesture.Pan()
+    .withTestId('replay-scrubber')
+    .runOnJS(true)
+    .minDistance(0)
+    .onBegin((event) => {
+      wasPlaying = store.getState().isPlaying;
+      seekToTouch(event);
+    })
+    .onUpdate(seekToTouch)
+    .onFinalize(() => {
+      if (wasPlaying && !store.getState().isAtEnd) play();
+    });
+}
+
+export default function Scrubber({ store, run }) {
+  const { t } = useTranslation();
+  const [size, handleLayout] = useMeasuredSize();
+  const width = size?.width;
+  const { channel, durationMs, skip } = store.getState();
+  const elapsedSeconds = useStore(store, (state) => state.elapsedSeconds);
+  const gesture = useMemo(
+    () => createScrubGesture(store, width).enabled(width !== undefined),
+    [store, width],
+  );
+  const position = formatDuration(elapsedSeconds * 1000);
+  const duration = formatDuration(durationMs);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        accessibilityLabel={t('results.replay.position')}
+        aria-valuemin={0}
+        aria-valuemax={Math.floor(durationMs / 1000)}
+        aria-valuenow={elapsedSeconds}
+        aria-valuetext={t('results.replay.positionValue', { position, duration })}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          skip(ACCESSIBILITY_STEPS_MS[nativeEvent.actionName] ?? 0)
+        }
+        testID="replay-scrubber"
+        style={styles.scrubber}
+        onLayout={handleLayout}
+      >
+        {size && <ScrubberTrack run={run} channel={channel} width={width} />}
+        <View style={styles.times}>
+          <AppText variant="microBold" allowFontScaling={false}>
+            {position}
+          </AppText>
+          <AppText variant="micro" isSecondary allowFontScaling={false}>
+            {duration}
+          </AppText>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrubber: { height: MIN_TOUCH_TARGET + 6, justifyContent: 'flex-end' },
+  times: { flexDirection: 'row', justifyContent: 'space-between' },
+});
