@@ -12,11 +12,12 @@ import Section from '../components/ui/Section';
 import ToggleRow from '../components/ui/ToggleRow';
 import useLayout from '../components/ui/useLayout';
 import { selectHasCompletedRun } from '../store/historySelectors';
-import { useHistory, useProcedure, useSettings } from '../store/StoreProvider';
+import { useHaptics, useHistory, useProcedure, useSettings } from '../store/StoreProvider';
 
 export default function CaseSetupScreen({ navigation }) {
   const { t } = useTranslation();
   const { isShort } = useLayout();
+  const haptics = useHaptics();
   const openProcedure = useOpenProcedure();
   const beginCase = useProcedure((state) => state.beginCase);
   const labelsDefault = useSettings((state) => state.labelsDefault);
@@ -30,7 +31,10 @@ export default function CaseSetupScreen({ navigation }) {
     isGuided: !hasCompletedRun,
     ...choices,
   };
-  const createSetter = (name) => (value) => setChoices({ ...choices, [name]: value });
+  const createSetter = (name) => (value) => {
+    haptics.playSelection();
+    setChoices({ ...choices, [name]: value });
+  };
 
   function handleBegin() {
     beginCase(options);

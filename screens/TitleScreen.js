@@ -39,7 +39,7 @@ export default function TitleScreen() {
         </View>
       ) : (
         <>
-          <LanguageToggle style={isCompact && styles.floatingToggle} />
+          <LanguageToggle />
           <TitleHero />
           <TitleMenu />
           {footnote}
@@ -56,5 +56,4 @@ const styles = StyleSheet.create({
   heroColumn: { flex: 5, gap: spacing.sm },
   menuColumn: { flex: 6, gap: spacing.sm },
   centred: { flexGrow: 1, justifyContent: 'center' },
-  floatingToggle: {},
 });

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProcedure } from '../../store/StoreProvider';
@@ -9,11 +8,6 @@ import StateMessage from '../ui/StateMessage';
 export default function CrashScreen({ onResume, onOpenTitle }) {
   const { t } = useTranslation();
   const hasRunningCase = useProcedure((state) => state.sessionId !== null);
-  const pauseCase = useProcedure((state) => state.pauseCase);
-
-  useEffect(() => {
-    if (hasRunningCase) pauseCase();
-  }, [hasRunningCase, pauseCase]);
 
   const resumeAction = { label: t('shell.resumeCase'), icon: 'play', onPress: onResume };
   const titleAction = { label: t('shell.crash.openTitle'), onPress: onOpenTitle };

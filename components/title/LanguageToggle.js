@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LANGUAGES } from '../../locales/i18n';
-import { useSettings } from '../../store/StoreProvider';
+import useSetting from '../settings/useSetting';
 import SegmentedControl from '../ui/SegmentedControl';
 
-export default function LanguageToggle({ style }) {
+export default function LanguageToggle() {
   const { t } = useTranslation();
-  const language = useSettings((state) => state.language);
-  const updateSettings = useSettings((state) => state.updateSettings);
+  const [language, setLanguage] = useSetting('language');
   const options = LANGUAGES.map((value) => ({
     value,
     label: value.toUpperCase(),
@@ -20,8 +19,8 @@ export default function LanguageToggle({ style }) {
       accessibilityLabel={t('shell.title.language')}
       options={options}
       value={language}
-      onChange={(value) => updateSettings({ language: value })}
-      style={[styles.toggle, style]}
+      onChange={setLanguage}
+      style={styles.toggle}
     />
   );
 }

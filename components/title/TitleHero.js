@@ -28,8 +28,7 @@ export default function TitleHero() {
       <View
         onLayout={fitPicture}
         style={[styles.pictureArea, { maxHeight: MAX_PICTURE_SIZE[isTablet ? 'tablet' : 'phone'] }]}
-      >
-      </View>
+      ></View>
       <View>
         <AppText
           accessibilityRole="header"

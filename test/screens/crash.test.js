@@ -1,0 +1,57 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { GLView } from 'expo-gl';
+
+import { pressButton } from '../support/historyControls';
+import { flushPromises, renderApp } from '../support/renderApp';
+
+const CASE_DURATION_MS = 3000;
+
+/** Runs a case for `CASE_DURATION_MS`, then hands its view a context that cannot draw. */
+async function failContextDuringCase() {
+  const app = await renderApp();
+  await pressButton('Start case');
+  await pressButton('Begin');
+  await app.advanceTime(CASE_DURATION_MS);
+  fireEvent(screen.UNSAFE_getByType(GLView), 'contextCreate', {});
+  await flushPromises();
+  return app;
+}
+
+function expectPausedCase() {
+  expect(screen.getByRole('header', { name: 'Paused' })).toBeOnTheScreen();
+  const timer = screen.getByTestId('elapsed-time', { includeHiddenElements: true });
+  expect(timer).toHaveTextContent('00:03');
+}
+
+// React logs each error that a boundary catches.
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+afterEach(() => jest.restoreAllMocks());
+
+test('a failed GL context shows the crash screen', async () => {
+  await failContextDuringCase();
+  expect(screen.getByRole('header', { name: 'This screen stopped working' })).toBeOnTheScreen();
+});
+
+test('the case resumes paused, without the time spent on the crash screen', async () => {
+  const { advanceTime } = await failContextDuringCase();
+  await advanceTime(10000);
+  await pressButton('Resume case');
+  expectPausedCase();
+});
+
+test('Title offers the case after "Back to title"', async () => {
+  await failContextDuringCase();
+  await pressButton('Back to title');
+  expect(screen.getByTestId('title-screen')).toBeOnTheScreen();
+  await pressButton('Resume case');
+  expectPausedCase();
+});
+
+test('the case is still offered after a relaunch', async () => {
+  const { keyValueStore, unmount } = await failContextDuringCase();
+  unmount();
+  await renderApp({ keyValueStore });
+  expect(screen.getByTestId('resume-prompt')).toHaveTextContent(/00:03/);
+});
