@@ -9,7 +9,7 @@ import ExplorationLinks from './ExplorationLinks';
 import TitledCard from './TitledCard';
 import useMeasuredSize from './useMeasuredSize';
 
-const MAX_DIAGRAM_WIDTH = 380;
+const MAX_DIAGRAM_WIDTH = 300;
 
 /** The airway diagram with what `run` visited, missed and touched, and where its lesion was. */
 export default function AirwayCard({ run }) {

@@ -34,7 +34,7 @@ function ZoneRow({ zone, status, wastedSprayCount, pointsLost, isScored }) {
           {t('results.anaesthesia.pointsLost', { points: pointsLost })}
         </AppText>
       )}
-      <Pill {...STATUS_APPEARANCES[status]} label={t(`results.anaesthesia.statuses.${status}`)} />
+      <Pill {...STATUS_APPEARANCES[status]} style={styles.status} label={t(`results.anaesthesia.statuses.${status}`)} />
     </DividedRow>
   );
 }
@@ -62,4 +62,5 @@ export default function AnaesthesiaCard({ zones, lidocaineMl, isScored }) {
 
 const styles = StyleSheet.create({
   name: { flex: 1 },
+  status: { minWidth: 98, justifyContent: 'center' },
 });

@@ -2,20 +2,37 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getNode } from '../../airway/tree';
 import { ROUTES } from '../../constants/routes';
-import { spacing } from '../../constants/theme';
+import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import { getMissedSegmentIds } from '../../simulation/run';
 import useAnatomyNames from '../diagram/useAnatomyNames';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
 
-function ChipGroup({ title, children }) {
+const SIDES = ['R', 'L'];
+
+function SegmentLinks({ side, nodeIds }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getLabel, getShortLabel } = useAnatomyNames();
+  if (nodeIds.length === 0) return null;
   return (
-    <View>
-      <AppText variant="caption" isSecondary>
-        {title}
-      </AppText>
-      <View style={styles.chips}>{children}</View>
+    <View style={styles.row}>
+      <View style={styles.side}>
+        <AppText variant="captionBold">{t(`anatomy.sides.${side}`)}</AppText>
+      </View>
+      <View style={styles.chips}>
+        {nodeIds.map((nodeId) => (
+          <Chip
+            key={nodeId}
+            label={getShortLabel(nodeId)}
+            accessibilityLabel={t('results.airway.openSegment', { node: getLabel(nodeId) })}
+            testID="missed-segment"
+            onPress={() => navigation.navigate(ROUTES.exploration, { nodeId })}
+          />
+        ))}
+      </View>
     </View>
   );
 }
@@ -24,41 +41,46 @@ function ChipGroup({ title, children }) {
 export default function ExplorationLinks({ run }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getLabel } = useAnatomyNames();
+  const lesionSite = useAnatomyNames().getLabel(run.case.lesionNodeId);
   const missedIds = getMissedSegmentIds(run);
-  const { lesionNodeId } = run.case;
-  const openExploration = (params) => navigation.navigate(ROUTES.exploration, params);
 
   return (
     <View style={styles.groups}>
       {missedIds.length > 0 && (
-        <ChipGroup title={t('results.airway.missedTitle')}>
-          {missedIds.map((nodeId) => (
-            <Chip
-              key={nodeId}
-              label={getLabel(nodeId)}
-              accessibilityLabel={t('results.airway.openSegment', { node: getLabel(nodeId) })}
-              testID="missed-segment"
-              onPress={() => openExploration({ nodeId })}
+        <View>
+          <AppText variant="caption" isSecondary>
+            {t('results.airway.missedTitle')}
+          </AppText>
+          {SIDES.map((side) => (
+            <SegmentLinks
+              key={side}
+              side={side}
+              nodeIds={missedIds.filter((nodeId) => getNode(nodeId).side === side)}
             />
           ))}
-        </ChipGroup>
+        </View>
       )}
-      <ChipGroup title={t('results.airway.lesionTitle')}>
+      <View style={styles.lesion}>
+        <AppText variant="caption" isSecondary>
+          {t('results.airway.lesionTitle')}
+        </AppText>
         <Chip
           tone="violet"
           icon="eye"
-          label={getLabel(lesionNodeId)}
-          accessibilityLabel={t('results.airway.openLesion', { node: getLabel(lesionNodeId) })}
+          label={lesionSite}
+          accessibilityLabel={t('results.airway.openLesion', { node: lesionSite })}
           testID="lesion-link"
-          onPress={() => openExploration({ nodeId: lesionNodeId, caseSpec: run.case })}
+          onPress={() => navigation.navigate(ROUTES.exploration, { caseSpec: run.case })}
         />
-      </ChipGroup>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   groups: { gap: spacing.sm, marginBottom: -spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.xs },
+  side: { minWidth: 38, height: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  lesion: { alignItems: 'flex-start' },
 });

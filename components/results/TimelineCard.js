@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { filterEvents } from '../../simulation/events';
+import { findWastedSprays } from '../../simulation/sprayWaste';
 import Button from '../ui/Button';
 import Chip from '../ui/Chip';
 import { getTimelineEvents, MARKED_EVENT_TONES } from './timelineEvents';
 import TimelineRow from './TimelineRow';
 import TitledCard from './TitledCard';
 
-const FIRST_PAGE_ROW_COUNT = 12;
+const FIRST_PAGE_ROW_COUNT = 20;
 const PAGE_ROW_COUNT = 30;
 
 function groupByFilter(events) {
@@ -26,6 +27,7 @@ export default function TimelineCard({ run }) {
   const allEvents = getTimelineEvents(run.events);
   const eventsByFilter = groupByFilter(allEvents);
   const events = eventsByFilter.get(filter);
+  const wastedSprays = new Set(findWastedSprays(run.events));
   const remaining = events.length - rowCount;
   const title = t('results.timeline.title');
   if (events.length === 0)
@@ -56,7 +58,7 @@ export default function TimelineCard({ run }) {
       )}
       <View>
         {events.slice(0, rowCount).map((event, index) => (
-          <TimelineRow key={index} runId={run.id} event={event} />
+          <TimelineRow key={index} runId={run.id} event={event} isWasted={wastedSprays.has(event)} />
         ))}
       </View>
       {remaining > 0 && (

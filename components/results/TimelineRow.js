@@ -6,10 +6,11 @@ import { StyleSheet } from 'react-native';
 import { ROUTES } from '../../constants/routes';
 import { lightColors, MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import Icon from '../ui/Icon';
+import Pill from '../ui/Pill';
 import Touchable from '../ui/Touchable';
 import EventSummary from './EventSummary';
 
-function TimelineRow({ runId, event }) {
+function TimelineRow({ runId, event, isWasted }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -20,6 +21,7 @@ function TimelineRow({ runId, event }) {
       onPress={() => navigation.navigate(ROUTES.replay, { runId, startMs: event.tMs })}
     >
       <EventSummary event={event} />
+      {isWasted && <Pill tone="warning" label={t('results.timeline.wasted')} />}
       <Icon name="play-circle-outline" size={20} color={lightColors.controlOff} />
     </Touchable>
   );
