@@ -30,7 +30,7 @@ function createFold(start, startRadiusMm, end, endRadiusMm) {
 
 const FALSE_CORD = createFold([3.6, 12.8, -4.7], 2.6, [11.6, -4, -4], 3.1);
 const ARYTENOID = createFold([5.8, -10.2, -6.4], 3.7, [8.2, -7.6, -0.5], 4.2);
-const CUNEIFORM = createFold([9.4, -7, -5.6], 2.6, [11.2, -4.4, -8.4], 2.8);
+const CUNEIFORM = createFold([8, -8.4, -6.6], 3.1, [10.8, -4.2, -7.6], 2.6);
 const TUBERCLE = createFold([0, 15, -10.5], 2.8, [0, 14.8, -6.5], 3.2);
 
 const measureSolid = (fold, lateral, anterior, caudal) =>
@@ -58,7 +58,11 @@ function measureInnerTube(lateral, anterior, caudal) {
   const halfWidth = lerp(11 - inlet * (0.2 + 0.16 * anterior), 8, subglottis);
   const halfLength = lerp(11 - 0.9 * inlet, 7.4, subglottis);
   const center = lerp(2.2 - 1.3 * inlet, 0.9, subglottis);
-  return smoothMin(measureEllipse(lateral, anterior - center, halfWidth, halfLength), 26 - caudal, 6);
+  return smoothMin(
+    measureEllipse(lateral, anterior - center, halfWidth, halfLength),
+    26 - caudal,
+    6,
+  );
 }
 
 /** The outside of the larynx, whose sloping rim forms the aryepiglottic folds and the epiglottis. */
@@ -81,7 +85,10 @@ export function measureVocalCord(lateral, anterior, caudal) {
 /** Distance to the wall of the upper airway, positive in the lumen. */
 export function measureUpperAirway(right, anterior, caudal) {
   // A slight bend keeps the two sides from being mirror images.
-  const lateral = Math.hypot(right + 0.5 * Math.sin(0.2 * anterior) * smoothstep(-2, -12, caudal), 0.2);
+  const lateral = Math.hypot(
+    right + 0.5 * Math.sin(0.2 * anterior) * smoothstep(-2, -12, caudal),
+    0.2,
+  );
   const innerTube = measureInnerTube(lateral, anterior, caudal);
   const outside = smoothMin(
     measurePharynx(lateral, anterior, caudal),
@@ -90,7 +97,7 @@ export function measureUpperAirway(right, anterior, caudal) {
   );
   let distanceMm = smoothMax(outside, smoothMin(innerTube, caudal + 30, 2), 2.4);
   distanceMm = smoothMin(distanceMm, measureSolid(ARYTENOID, lateral, anterior, caudal), 3.2);
-  distanceMm = smoothMin(distanceMm, measureSolid(CUNEIFORM, lateral, anterior, caudal), 2.2);
+  distanceMm = smoothMin(distanceMm, measureSolid(CUNEIFORM, lateral, anterior, caudal), 2.6);
   distanceMm = smoothMin(distanceMm, measureSolid(TUBERCLE, lateral, anterior, caudal), 2.5);
   distanceMm = smoothMin(distanceMm, measureSolid(FALSE_CORD, lateral, anterior, caudal), 2.6);
   const cordBlendMm = lerp(0.5, 2.5, smoothstep(-2, -7, anterior));

@@ -14,14 +14,22 @@ function decodeAssets() {
   const textures = require('../assets/generated/mucosaTextures.json');
   const indices = decodeArray(Uint16Array, mesh.indices);
   let offset = 0;
-  const chunks = mesh.chunkIndexCounts.map((count) => indices.subarray(offset, (offset += count)));
+  const chunks = mesh.chunks.map(({ indexCount, ...bounds }) => {
+    offset += indexCount;
+    return { ...bounds, indices: indices.subarray(offset - indexCount, offset) };
+  });
   return {
     attributes: Object.entries(VERTEX_ATTRIBUTES).map(([name, ArrayType]) => ({
       name,
       array: decodeArray(ArrayType, mesh.attributes[name]),
     })),
     chunks,
-    visibleChunks: mesh.visibleChunks,
+    chunksByNodeId: Object.fromEntries(
+      Object.entries(mesh.visibleChunks).map(([nodeId, chunkIndices]) => [
+        nodeId,
+        chunkIndices.map((index) => chunks[index]),
+      ]),
+    ),
     detailTexture: decodeTexture(textures.detail),
     reliefTexture: decodeTexture(textures.relief),
   };

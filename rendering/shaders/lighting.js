@@ -19,10 +19,10 @@ Light getLight(vec3 position) {
   float distanceMm = length(toCamera);
   vec3 direction = toCamera / distanceMm;
   float ratio = distanceMm / exposureDistanceMm;
-  float falloff = 1.0 / (0.26 + ratio * ratio * (0.62 + 0.36 * ratio));
+  float falloff = 1.0 / (0.26 + ratio * ratio * (0.60 + 0.40 * ratio));
   // The beam is brightest on the axis, which leaves the corners of the image darker.
   float axial = max(dot(direction, vec3(viewMatrix[0].z, viewMatrix[1].z, viewMatrix[2].z)), 0.0);
-  float beam = 0.04 + 1.5 * axial * axial;
+  float beam = axial * axial * (0.42 + 1.0 * axial);
   return Light(direction, falloff * beam * mix(DISTAL_TINT, vec3(1.0), min(2.0 * falloff, 1.0)));
 }
 

@@ -78,13 +78,13 @@ const float COARSE_TILE_MM = 27.0;
 const float FINE_TILE_MM = 9.5;
 const float RINGS_PER_TILE = 8.0;
 
-const vec3 MUCOSA_RED = vec3(0.74, 0.185, 0.135);
-const vec3 MUCOSA_SALMON = vec3(0.84, 0.315, 0.215);
+const vec3 MUCOSA_RED = vec3(0.72, 0.195, 0.15);
+const vec3 MUCOSA_SALMON = vec3(0.83, 0.345, 0.245);
 const vec3 CARTILAGE_COLOR = vec3(0.92, 0.53, 0.37);
 const vec3 SPUR_COLOR = vec3(0.95, 0.58, 0.45);
 const vec3 LARYNX_COLOR = vec3(0.80, 0.235, 0.195);
-const vec3 EPIGLOTTIS_COLOR = vec3(0.90, 0.47, 0.27);
-const vec3 CORD_COLOR = vec3(1.25, 1.05, 0.88);
+const vec3 EPIGLOTTIS_COLOR = vec3(0.86, 0.40, 0.27);
+const vec3 CORD_COLOR = vec3(1.5, 1.2, 1.06);
 
 // Height (0 to 1), slope and strength of the cartilage rings (x) and longitudinal folds (y).
 struct Relief {
@@ -99,7 +99,7 @@ Relief getRelief(float blotch, float spur) {
   vec2 coordinate = vec2(angle / TURN, vPosition.w / RINGS_PER_TILE) + (blotch - 0.5) * vec2(0.012, 0.02);
   vec4 texel = textureLod(reliefMap, coordinate, 0.0);
 
-  float largeAirway = smoothstep(2.0, 8.5, vAxis.w);
+  float largeAirway = smoothstep(1.5, 7.5, vAxis.w);
   float posterior = smoothstep(0.55, 0.80, vWall.y + 0.25 * (blotch - 0.5));
   float membrane = vWall.z * posterior;
   float rings = (1.0 - posterior * max(vWall.z, 0.7)) * mix(0.16, 1.0, largeAirway * largeAirway);
@@ -115,15 +115,15 @@ Relief getRelief(float blotch, float spur) {
 vec3 getAlbedo(vec4 coarse, vec4 fine, Relief relief, float spur) {
   float blotch = mix(coarse.g, fine.g, 0.35);
   vec3 albedo = mix(MUCOSA_RED, MUCOSA_SALMON, smoothstep(0.2, 0.72, blotch));
-  albedo = mix(albedo, LARYNX_COLOR * (0.75 + 0.5 * blotch), 0.75 * vLarynx.x);
+  albedo = mix(albedo, LARYNX_COLOR * (0.75 + 0.5 * blotch), 0.6 * vLarynx.x);
   float cartilage = relief.strength.x * relief.height.x * relief.height.x;
-  albedo = mix(albedo, CARTILAGE_COLOR, 0.55 * cartilage + 0.42 * relief.strength.y * relief.height.y);
+  albedo = mix(albedo, CARTILAGE_COLOR, 0.55 * cartilage + relief.strength.y * (relief.height.y - 0.38));
   albedo = mix(albedo, SPUR_COLOR, spur * (0.45 - 0.3 * vLarynx.x));
   albedo = mix(albedo, EPIGLOTTIS_COLOR, 0.7 * vLarynx.z);
 
   float coarseShare = mix(0.45, 0.95, smoothstep(2.5, 7.0, vAxis.w));
   float vessels = (coarseShare * coarse.r + 0.7 * fine.r) * (1.75 - 1.7 * coarse.g);
-  vessels *= (1.0 - 0.6 * cartilage) * (1.0 - 0.55 * spur) * (1.0 - 0.35 * vLarynx.x + 0.6 * vLarynx.z);
+  vessels *= (1.0 - 0.6 * cartilage) * (1.0 - 0.55 * spur) * (1.0 - 0.1 * vLarynx.x + 0.9 * vLarynx.z);
   albedo = mix(albedo, VESSEL_COLOR, clamp(0.85 * vessels, 0.0, 0.8));
   albedo = mix(albedo, CORD_COLOR, vLarynx.y * (0.95 - 0.35 * fine.r));
 
@@ -142,7 +142,7 @@ void main() {
 
   vec3 around = cross(normal, vAxis.xyz);
   vec3 along = cross(around, normal);
-  vec2 slope = relief.slope * relief.strength * vec2(1.15, 0.95);
+  vec2 slope = relief.slope * relief.strength * vec2(1.1, 1.7);
   vec3 unevenness = vec3(coarse.ba - 0.5, fine.b - 0.5);
   normal = normalize(normal - along * slope.x - around * slope.y + 0.24 * unevenness);
 
@@ -153,8 +153,9 @@ void main() {
 
   Light light = getLight(position);
   light.color *= vWall.w;
-  vec3 filmNormal = normalize(normal + 0.9 * unevenness + 1.15 * (fine.abg - 0.5));
-  float wetness = smoothstep(0.36, 0.6, fine.g + 0.2 * spur + 0.3 * blood);
+  vec3 ripple = 0.9 * unevenness + 1.15 * (fine.abg - 0.5);
+  vec3 filmNormal = normalize(normal + ripple * (1.0 - 0.5 * vLarynx.x));
+  float wetness = smoothstep(0.36, 0.6, mix(fine.g, coarse.g, 0.4) + 0.2 * spur + 0.3 * blood);
   fragmentColor = encodeColor(shadeTissue(albedo, normal, light) + shadeFilm(filmNormal, wetness, light));
 }
 `;

@@ -43,6 +43,21 @@ export function splitIntoChunks(vertices, indices) {
   return [...chunksByTube.values()].flatMap((sections) => [...sections.values()]);
 }
 
+/** The chunk's index count, its bounding sphere, and the distance from which it is still lit. */
+export function describeChunk(vertices, { indices }) {
+  const members = [...new Set(indices)].map((index) => vertices[index]);
+  const sum = members.reduce((total, { position }) => vec3.add(total, total, position), [0, 0, 0]);
+  const center = sum.map((coordinate) => Math.round(coordinate / members.length));
+  return {
+    indexCount: indices.length,
+    center,
+    radiusMm: Math.ceil(
+      Math.max(...members.map(({ position }) => vec3.distance(position, center))),
+    ),
+    reachMm: Math.ceil(LIGHT_REACH_RADII * Math.max(...members.map(({ radiusMm }) => radiusMm))),
+  };
+}
+
 function isVertexVisible(measure, vertex, to) {
   const from = liftFromWall(vertex);
   const lengthMm = vec3.distance(from, to);
@@ -89,7 +104,9 @@ export function findVisibleChunks(field, vertices, chunks) {
         tested.add(candidate);
         const targets = targetsByChunk.get(candidate);
         if (
-          targets.some((vertex) => viewpoints.some((viewpoint) => isVertexVisible(field.measure, vertex, viewpoint)))
+          targets.some((vertex) =>
+            viewpoints.some((viewpoint) => isVertexVisible(field.measure, vertex, viewpoint)),
+          )
         ) {
           visible.add(candidate);
         }

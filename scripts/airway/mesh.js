@@ -13,7 +13,7 @@ import {
   VERTEX_ATTRIBUTES,
 } from '../../rendering/vertexFormat';
 import { clamp } from '../../utils/math';
-import { findVisibleChunks, splitIntoChunks } from './chunks';
+import { describeChunk, findVisibleChunks, splitIntoChunks } from './chunks';
 import { extractSurface } from './surfaceNets';
 import { sampleWall } from './wallSample';
 import { createWholeField } from './wholeField';
@@ -105,7 +105,7 @@ export async function generateMesh() {
       Object.keys(VERTEX_ATTRIBUTES).map((name) => [name, encodeAttribute(name, vertices)]),
     ),
     indices: encodeArray(Uint16Array.from(chunks.flatMap((chunk) => chunk.indices))),
-    chunkIndexCounts: chunks.map((chunk) => chunk.indices.length),
+    chunks: chunks.map((chunk) => describeChunk(vertices, chunk)),
     visibleChunks: findVisibleChunks(field, vertices, chunks),
   };
 }

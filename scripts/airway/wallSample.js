@@ -10,7 +10,7 @@ import { clamp, lerp, smoothstep } from '../../utils/math';
 
 const NORMAL_STEP_MM = 0.12;
 const CURVATURE_STEP_MM = 0.9;
-const OCCLUSION_DISTANCES_MM = [0.8, 2, 4, 7];
+const OCCLUSION_DISTANCES_MM = [1.5, 3, 5, 8];
 const AXES = [
   [1, 0, 0],
   [0, 1, 0],
@@ -86,10 +86,14 @@ function measureCurvature(measure, position) {
 
 /** Ambient occlusion: 1 on an open surface, less in a recess such as a piriform sinus. */
 function measureOpenness(measure, position, normal) {
-  const ratios = OCCLUSION_DISTANCES_MM.map(
-    (distanceMm) => clamp(measure(vec3.scaleAndAdd([], position, normal, distanceMm)) / distanceMm, 0, 1),
+  const ratios = OCCLUSION_DISTANCES_MM.map((distanceMm) =>
+    clamp(measure(vec3.scaleAndAdd([], position, normal, distanceMm)) / distanceMm, 0, 1),
   );
-  return lerp(0.25, 1, smoothstep(0.05, 0.85, ratios.reduce((sum, ratio) => sum + ratio) / ratios.length));
+  return lerp(
+    0.4,
+    1,
+    smoothstep(0.05, 0.85, ratios.reduce((sum, ratio) => sum + ratio) / ratios.length),
+  );
 }
 
 /** Cartilages are 4.6 mm apart in the trachea and closer together in the bronchi. */
@@ -110,8 +114,8 @@ function sampleLarynx(position) {
     smoothstep(-7.5, -2, anterior) *
     smoothstep(4.5, 1.5, caudal);
   const epiglottis =
-    smoothstep(6, 12, anterior) *
-    smoothstep(-8, -17, caudal) *
+    smoothstep(3, 9, anterior) *
+    smoothstep(-8, -16, caudal) *
     smoothstep(17, 15, Math.hypot(lateral, anterior));
   const mobility =
     smoothstep(edgeMm + 13, edgeMm + 2, lateral) *
@@ -135,7 +139,9 @@ export function sampleWall(field, position) {
     normal,
     curvature: measureCurvature(field.measure, position) + tubeCurvature,
     ringCount: countRings(depthMm),
-    brightness: smoothstep(21, 6, pastEndMm) * lerp(1, measureOpenness(field.measure, position, normal), upper.larynx),
+    brightness:
+      smoothstep(21, 6, pastEndMm) *
+      lerp(1, measureOpenness(field.measure, position, normal), upper.larynx),
     tube,
     axis,
     depthMm,
