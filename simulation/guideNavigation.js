@@ -36,7 +36,7 @@ function selectAdvanceKey(session, subject, nextNode) {
 }
 
 function selectWithdrawKey({ scope, visitedNodeIds }, subject, nextNode, targetNodeId) {
-  if (subject === 'lesion') return 'lesion.withdraw';
+  if (subject === 'lesion') return scope.isTouching ? 'backOff' : 'lesion.withdraw';
   if (isOnRoute(scope.routeNodeId, targetNodeId)) return 'backOff';
   const lastSegmentId = visitedNodeIds.findLast((id) => getNode(id).level === 'segmental');
   const isReturning = lastSegmentId !== undefined && isOnRoute(scope.nodeId, lastSegmentId);
@@ -62,7 +62,7 @@ function describePlan(session, plan, subject, targetNodeId) {
     rotationDeltaDeg: plan.rotationDeltaDeg,
     angulationDeltaDeg: plan.angulationDeltaDeg,
   };
-  if (scope.isTouching || (plan.motion !== 'withdraw' && isBackingOff(scope))) {
+  if (plan.motion !== 'withdraw' && isBackingOff(scope)) {
     return { key: 'backOff', control: 'withdraw' };
   }
 

@@ -1,6 +1,7 @@
 // Scripted learners. They act on a session only through the inputs and tools that a user has.
 import { createCaseSpec } from '../../simulation/caseSpec';
 import { getGuideInstruction } from '../../simulation/guide';
+import { getLesion } from '../../simulation/lesion';
 import {
   completeSession,
   createSession,
@@ -17,12 +18,13 @@ import {
   takeBiopsy,
 } from '../../simulation/tools';
 import { createInputFromPlan, generateInputsToLesion, generateInputsToNode } from './operator';
-import { getLesion } from '../../simulation/lesion';
 
 export const FRAME_MS = 50;
 export const CREATED_AT = '2026-04-01T09:00:00.000Z';
 export const ENDED_AT = '2026-04-01T09:10:00.000Z';
 const EXAM_TIMEOUT_MS = 3600000;
+const WALL_ANGULATION_DEG = 80;
+const MAX_WALL_FRAME_COUNT = 100;
 
 export const TOOLS_BY_CONTROL = {
   spray: sprayLidocaine,
@@ -42,6 +44,11 @@ export function createTestSession({ seed = 1, difficulty = 'basic', ...options }
     operatorPosition: 'head',
     ...options,
   });
+}
+
+/** Returns `session` as it would be read back from the autosave. */
+export function restoreSession(session) {
+  return JSON.parse(JSON.stringify(session));
 }
 
 export function waitFor(session, durationMs) {
@@ -72,6 +79,24 @@ export function driveToNode(session, nodeId, shouldStop) {
 export function driveToLesion(session) {
   const lesion = getLesion(session.case);
   applyInputs(session, generateInputsToLesion(session.scope, lesion, { frameMs: FRAME_MS }));
+}
+
+/** Bends the tip and advances until it rests on the wall, then releases Advance. */
+export function driveIntoWall(session) {
+  const angulationDeltaDeg = WALL_ANGULATION_DEG - session.scope.angulationDeg;
+  stepSession(session, { ...IDLE_INPUT, angulationDeltaDeg }, FRAME_MS);
+  const { contactCount } = session;
+  const inputs = Array(MAX_WALL_FRAME_COUNT).fill({ ...IDLE_INPUT, motion: 'advance' });
+  applyInputs(
+    session,
+    inputs,
+    () => session.scope.isTouching || session.contactCount > contactCount,
+  );
+  waitFor(session, FRAME_MS);
+}
+
+export function getLastEvent(session, type) {
+  return session.events.findLast((event) => event.type === type);
 }
 
 export function getMotion({ control }) {
