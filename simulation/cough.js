@@ -40,19 +40,19 @@ export function decayCough(cough, sedationGauge, durationMs) {
 }
 
 /**
- * Adds `coughRise` points to the session's meter. Returns the fields for the event that caused the
+ * Adds `coughRise` points to the patient's meter. Returns the fields for the event that caused the
  * rise: `shakeMs` is how long the view shakes, 0 unless the cough is severe.
  */
-export function raiseCough(session, coughRise) {
-  const { cough } = session;
+export function raiseCough(patient, coughRise) {
+  const { cough } = patient;
   cough.millipoints = Math.min(
     cough.millipoints + coughRise * MILLIPOINTS_PER_POINT,
     MAX_COUGH * MILLIPOINTS_PER_POINT,
   );
-  session.peakCough = Math.max(session.peakCough, getCoughLevel(cough));
+  patient.peakCough = Math.max(patient.peakCough, getCoughLevel(cough));
 
   const excessMillipoints = cough.millipoints - SEVERE_COUGH * MILLIPOINTS_PER_POINT;
   if (excessMillipoints < 0) return { coughRise, shakeMs: 0 };
-  const severeDurationMs = Math.ceil(excessMillipoints / getDecayRate(session.sedation.gauge));
+  const severeDurationMs = Math.ceil(excessMillipoints / getDecayRate(patient.sedation.gauge));
   return { coughRise, shakeMs: Math.max(severeDurationMs, MIN_SHAKE_DURATION_MS) };
 }

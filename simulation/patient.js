@@ -1,27 +1,45 @@
-import { recordEvent } from './events';
-import { isDesaturated, stepOxygen } from './oxygenSaturation';
-import { computeSedationGauge, computeSedationLevel, SEDATED_LEVEL } from './sedation';
-import { promoteState } from './sessionState';
+import { createCough, decayCough } from './cough';
+import { createOxygen, stepOxygen } from './oxygenSaturation';
+import {
+  computeSedationGauge,
+  computeSedationLevel,
+  createSedation,
+  getPeakTimeMs,
+} from './sedation';
 
-/** Brings the sedation level, its gauge and the session state up to the session's time. */
-export function updateSedation(session) {
-  const { sedation } = session;
-  session.sedationLevel = computeSedationLevel(sedation.doseTimesMs, session.elapsedMs);
-  sedation.gauge = computeSedationGauge(sedation.gauge, session.sedationLevel);
-  if (session.sedationLevel >= SEDATED_LEVEL && !sedation.hasReachedTarget) {
-    sedation.hasReachedTarget = true;
-    promoteState(session, 'sedated');
-    recordEvent(session, 'sedated');
-  }
+/** Sub-steps end on multiples of this, so that sampled rules are independent of the frame rate. */
+const TICK_MS = 50;
+
+/** Returns the fields of a session that change with time alone. */
+export function createPatient() {
+  return {
+    elapsedMs: 0,
+    sedationLevel: 0,
+    peakCough: 0,
+    sedation: createSedation(),
+    oxygen: createOxygen(),
+    cough: createCough(),
+  };
 }
 
-/** Advances SpO2 by `durationMs`, and records each crossing of the safe threshold. */
-export function updateOxygen(session, durationMs) {
-  const { oxygen } = session;
-  const wasDesaturated = isDesaturated(oxygen);
-  stepOxygen(oxygen, session.sedationLevel, durationMs);
-  session.minSpO2 = Math.min(session.minSpO2, oxygen.spo2);
-  if (isDesaturated(oxygen) !== wasDesaturated) {
-    recordEvent(session, wasDesaturated ? 'spo2Recovered' : 'oversedation');
-  }
+/** The sedation peak lasts an instant, so a sub-step ends on it as well as on each tick. */
+export function getNextBoundaryMs({ elapsedMs, sedation }) {
+  const tickMs = elapsedMs - (elapsedMs % TICK_MS) + TICK_MS;
+  const peakTimeMs = getPeakTimeMs(sedation);
+  return peakTimeMs > elapsedMs ? Math.min(tickMs, peakTimeMs) : tickMs;
+}
+
+/**
+ * Advances `patient` by the integer `durationMs`, which must not pass the next boundary while a
+ * drug is acting. Returns whether the step ended on a tick.
+ */
+export function stepPatient(patient, durationMs) {
+  const { sedation } = patient;
+  patient.elapsedMs += durationMs;
+  decayCough(patient.cough, sedation.gauge, durationMs);
+  patient.sedationLevel = computeSedationLevel(sedation.doseTimesMs, patient.elapsedMs);
+  sedation.gauge = computeSedationGauge(sedation.gauge, patient.sedationLevel);
+  const isTick = durationMs > 0 && patient.elapsedMs % TICK_MS === 0;
+  if (isTick) stepOxygen(patient.oxygen, patient.sedationLevel, TICK_MS);
+  return isTick;
 }

@@ -2,7 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 
 import { clamp } from '../utils/math';
 
-/** A multiple of the session's tick. A keyframe is written only if the scope has moved. */
+/** A multiple of the 50 ms tick. A keyframe is written only if the scope has moved. */
 export const KEYFRAME_INTERVAL_MS = 350;
 /** Keeps the time delta within 16 bits. */
 const MAX_KEYFRAME_GAP_MS = 60000;

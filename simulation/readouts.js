@@ -2,7 +2,7 @@ import { countSegments } from '../airway/tree';
 import { getCoughLevel } from './cough';
 import { isLensBlurred } from './effects';
 import { isDesaturated } from './oxygenSaturation';
-import { canGiveDose } from './sedation';
+import { canGiveDose, roundSedationLevel } from './sedation';
 import { getCoveredZones } from './sprayCoverage';
 import { canSkipTime } from './tools';
 
@@ -23,7 +23,7 @@ export function getReadouts(session) {
     contactCount: session.contactCount,
     cough: getCoughLevel(session.cough),
     sedationGauge: session.sedation.gauge,
-    sedationLevel: Math.round(session.sedationLevel * 10) / 10,
+    sedationLevel: roundSedationLevel(session.sedationLevel),
     spo2: session.oxygen.spo2,
     state: session.state,
     nodeId,

@@ -6,8 +6,8 @@ import { clamp, lerp, wrapDegrees } from '../utils/math';
 import { applyEffectEvent, computeEffects, createEffectState } from './effects';
 import { getLesion } from './lesion';
 import { decodeKeyframes, KEYFRAME_INTERVAL_MS } from './poseTrack';
+import { buildVitalsTimeline, computeVitals } from './replayVitals';
 import { createScope } from './scope';
-import { getVitalsAt } from './vitals';
 
 /** A straight line between keyframes can cut a corner, so the tip is kept this far from the wall. */
 const MIN_CLEARANCE_MM = 0.4;
@@ -69,6 +69,7 @@ export function openReplay(run, replay) {
   const lesion = getLesion(run.case);
   const keyframes = decodeKeyframes(replay);
   const effectTimeline = buildEffectTimeline(run.events);
+  const vitalsTimeline = buildVitalsTimeline(run);
   const initialScope = createScope({ operatorPosition: run.operatorPosition });
 
   function getSnapshotAt(requestedMs) {
@@ -81,7 +82,7 @@ export function openReplay(run, replay) {
       timeMs,
       lesion,
       effects: computeEffects(state, timeMs, pose.isTouching),
-      vitals: getVitalsAt(run, timeMs),
+      vitals: computeVitals(vitalsTimeline[findIndexAtTime(vitalsTimeline, timeMs)], timeMs),
     };
   }
 

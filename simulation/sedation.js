@@ -55,3 +55,8 @@ export function canGiveDose({ doseTimesMs }) {
 export function computeSedationGauge(previousGauge, level) {
   return clamp(previousGauge, Math.floor(level), Math.ceil(level));
 }
+
+/** Rounds `level` to the steps of 0.1 in which it is displayed. */
+export function roundSedationLevel(level) {
+  return Math.round(level * 10) / 10;
+}

@@ -1,15 +1,14 @@
 import { countContact } from './contactCounter';
-import { createCough, decayCough } from './cough';
 import { applyCoughReflex } from './coughReflex';
 import { createEffectState } from './effects';
 import { recordEvent } from './events';
 import { getLesion } from './lesion';
 import { updateLesionSighting } from './lesionSighting';
-import { BASELINE_SPO2, createOxygen, isDesaturated } from './oxygenSaturation';
-import { updateOxygen, updateSedation } from './patient';
+import { BASELINE_SPO2, isDesaturated } from './oxygenSaturation';
+import { createPatient, getNextBoundaryMs, stepPatient } from './patient';
 import { createTrack, recordKeyframe, updateTrack } from './poseTrack';
 import { createScope, stepScope } from './scope';
-import { createSedation, getPeakTimeMs } from './sedation';
+import { SEDATED_LEVEL } from './sedation';
 import { isPastLarynx, isSessionOver, promoteState } from './sessionState';
 import { updateConfirmation, updateVisits } from './visits';
 import { createVitals, recordVitals } from './vitals';
@@ -18,9 +17,6 @@ import { updateZoneEntries } from './zoneEntry';
 export { hasWithdrawnAfterBiopsy, isSessionOver } from './sessionState';
 
 export const IDLE_INPUT = { motion: null, rotationDeltaDeg: 0, angulationDeltaDeg: 0 };
-
-/** Sub-steps end on multiples of this, so that sampled rules are independent of the frame rate. */
-const TICK_MS = 50;
 
 /** Returns a session in `pre_sedation`. It is plain JSON, and a parsed copy continues identically. */
 export function createSession({
@@ -41,12 +37,10 @@ export function createSession({
     isGuided,
     operatorPosition,
     state: 'pre_sedation',
-    elapsedMs: 0,
+    ...createPatient(),
     clockRemainderMs: 0,
     contactCount: 0,
     lastContactMs: null,
-    peakCough: 0,
-    sedationLevel: 0,
     midazolamMgTotal: 0,
     minSpO2: BASELINE_SPO2,
     biopsySuccess: false,
@@ -60,9 +54,6 @@ export function createSession({
     hasScopeMoved: true,
     aim: { isInReach: false, cue: null },
     anaesthesia: {},
-    sedation: createSedation(),
-    oxygen: createOxygen(),
-    cough: createCough(),
     effectState: createEffectState(),
     events: [],
     vitals: createVitals(),
@@ -100,28 +91,33 @@ function moveScope(session, input, durationMs) {
   applyCoughReflex(session);
 }
 
-function runTick(session) {
-  updateOxygen(session, TICK_MS);
+function recordPatientChanges(session, wasDesaturated) {
+  const { sedation, oxygen } = session;
+  if (session.sedationLevel >= SEDATED_LEVEL && !sedation.hasReachedTarget) {
+    sedation.hasReachedTarget = true;
+    promoteState(session, 'sedated');
+    recordEvent(session, 'sedated');
+  }
+  session.minSpO2 = Math.min(session.minSpO2, oxygen.spo2);
+  if (isDesaturated(oxygen) !== wasDesaturated) {
+    recordEvent(session, wasDesaturated ? 'spo2Recovered' : 'oversedation');
+  }
+}
+
+function samplePose(session) {
   if (session.hasScopeMoved) updateLesionSighting(session);
   updateTrack(session.track, session.scope, session.elapsedMs, session.hasScopeMoved);
   session.hasScopeMoved = false;
 }
 
 function runSubStep(session, input, durationMs) {
-  session.elapsedMs += durationMs;
-  decayCough(session.cough, session.sedation.gauge, durationMs);
-  updateSedation(session);
+  const wasDesaturated = isDesaturated(session.oxygen);
+  const isTick = stepPatient(session, durationMs);
+  recordPatientChanges(session, wasDesaturated);
   moveScope(session, input, durationMs);
   if (session.isInsertionStarted) updateConfirmation(session, durationMs);
-  if (durationMs > 0 && session.elapsedMs % TICK_MS === 0) runTick(session);
+  if (isTick) samplePose(session);
   recordVitals(session);
-}
-
-/** The sedation peak lasts an instant, so a sub-step ends on it as well as on each tick. */
-function getNextBoundaryMs({ elapsedMs, sedation }) {
-  const tickMs = elapsedMs - (elapsedMs % TICK_MS) + TICK_MS;
-  const peakTimeMs = getPeakTimeMs(sedation);
-  return peakTimeMs > elapsedMs ? Math.min(tickMs, peakTimeMs) : tickMs;
 }
 
 /**

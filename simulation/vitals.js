@@ -44,26 +44,12 @@ export function recordVitals(session) {
   mergeSample(vitals.spo2, index, session.oxygen.spo2, Math.min);
 }
 
-function getSample(vitals, index) {
-  return {
-    cough: vitals.cough[index],
-    sedation: vitals.sedationTenths[index] / 10,
-    spo2: vitals.spo2[index],
-  };
-}
-
 /** Returns [{ tMs, cough, sedation, spo2 }] from the start of `run` to its end. */
 export function getVitalsSeries({ vitals, elapsedMs }) {
-  return vitals.cough.map((_, index) => ({
+  return vitals.cough.map((cough, index) => ({
     tMs: Math.min(index * vitals.intervalMs, elapsedMs),
-    ...getSample(vitals, index),
+    cough,
+    sedation: vitals.sedationTenths[index] / 10,
+    spo2: vitals.spo2[index],
   }));
-}
-
-/** Returns { cough, sedation, spo2 } of the sample whose interval holds `timeMs`. */
-export function getVitalsAt({ vitals }, timeMs) {
-  return getSample(
-    vitals,
-    Math.min(Math.ceil(timeMs / vitals.intervalMs), vitals.cough.length - 1),
-  );
 }

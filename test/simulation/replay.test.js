@@ -4,6 +4,7 @@ import { computeWallDistance } from '../../airway/distanceField';
 import { raiseCough } from '../../simulation/cough';
 import { applyCoughReflex } from '../../simulation/coughReflex';
 import { getEffects } from '../../simulation/effects';
+import { getReadouts } from '../../simulation/readouts';
 import { createReplay, openReplay } from '../../simulation/replay';
 import { createRun } from '../../simulation/run';
 import { getCamera } from '../../simulation/scope';
@@ -16,6 +17,7 @@ import {
   ENDED_AT,
   FRAME_MS,
   getLastEvent,
+  giveDoses,
   holdMotion,
   playGuidedExam,
   restoreSession,
@@ -90,6 +92,21 @@ describe('the replay of a whole exam', () => {
     );
     expect(mismatches.slice(0, 1)).toEqual([]);
   });
+});
+
+test('the replay has the live readouts of an oversedated, coughing patient', () => {
+  const session = createTestSession();
+  const liveVitals = [];
+  giveDoses(session, 5);
+  while (session.elapsedMs < 500000) {
+    holdMotion(session, session.elapsedMs % 4000 === 0 ? null : 'advance', 1000);
+    const { cough, sedationLevel, sedationGauge, spo2 } = getReadouts(session);
+    liveVitals.push({ cough, sedation: sedationLevel, sedationGauge, spo2 });
+  }
+  const { getSnapshotAt } = finishAndOpen(session);
+  expect(liveVitals.map((_, index) => getSnapshotAt((index + 1) * 1000).vitals)).toEqual(
+    liveVitals,
+  );
 });
 
 test('ten minutes of constant motion take under 30 KB', () => {
