@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SEGMENT_TOTAL } from '../../airway/tree';
-import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import useAnatomyNames from '../diagram/useAnatomyNames';
 import EventSummary from '../results/EventSummary';
 import AppText from '../ui/AppText';
 import Pill from '../ui/Pill';
+
+const EVENT_ROW_HEIGHT = 48;
 
 /** Where the tip is and what happened last. Its height is constant, so the view never resizes. */
 export default function ReplayStatus({ store, style }) {
@@ -31,7 +33,7 @@ export default function ReplayStatus({ store, style }) {
       </View>
       <View accessible testID="latest-event" style={[styles.row, styles.event]}>
         {latestEvent ? (
-          <EventSummary event={latestEvent} numberOfLines={1} />
+          <EventSummary event={latestEvent} isClamped />
         ) : (
           <AppText variant="caption" isSecondary>
             {t('results.replay.noEvent')}
@@ -45,5 +47,5 @@ export default function ReplayStatus({ store, style }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   location: { flexShrink: 1 },
-  event: { height: MIN_TOUCH_TARGET },
+  event: { height: EVENT_ROW_HEIGHT },
 });

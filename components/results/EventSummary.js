@@ -12,8 +12,11 @@ import { describeEvent } from './timelineEvents';
 
 const BADGE_SIZE = 30;
 
-/** The time, icon and text of a timeline `event`, as the children of a row. */
-export default function EventSummary({ event, numberOfLines }) {
+/**
+ * The time, icon and text of a timeline `event`, as the children of a row. With `isClamped`
+ * the text takes at most three lines.
+ */
+export default function EventSummary({ event, isClamped = false }) {
   const { t } = useTranslation();
   const { icon, toolIcon, tone, title, detail } = describeEvent(event, t, useAnatomyNames());
   const { text, tint } = useTone(tone);
@@ -30,11 +33,11 @@ export default function EventSummary({ event, numberOfLines }) {
         )}
       </View>
       <View style={styles.text}>
-        <AppText variant="captionBold" numberOfLines={numberOfLines}>
+        <AppText variant="captionBold" numberOfLines={isClamped ? 1 : undefined}>
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="micro" isSecondary numberOfLines={numberOfLines}>
+          <AppText variant="micro" isSecondary numberOfLines={isClamped ? 2 : undefined}>
             {detail}
           </AppText>
         ) : null}

@@ -9,6 +9,9 @@ import useOpenProcedure from '../procedure/useOpenProcedure';
 import Button from '../ui/Button';
 import useLayout from '../ui/useLayout';
 
+/** Small enough for the three buttons to share one row on the narrowest phone. */
+const BUTTON_GAP = 6;
+
 /** The ways on from Results. Each replaces the stack above Title, so screens never accumulate. */
 export default function ResultsActions({ run, isReadOnly }) {
   const { t } = useTranslation();
@@ -61,8 +64,8 @@ export default function ResultsActions({ run, isReadOnly }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
-  secondaryGroup: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs + 2 },
-  button: { flexGrow: 1, paddingHorizontal: spacing.xs + 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: BUTTON_GAP },
+  secondaryGroup: { flexGrow: 1, flexDirection: 'row', gap: BUTTON_GAP },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
   tall: { minHeight: 52 },
 });

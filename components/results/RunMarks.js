@@ -1,9 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
+import { countSegments, SEGMENT_TOTAL } from '../../airway/tree';
 import { isFullExam } from '../../simulation/run';
 import { selectPersonalBest } from '../../store/historySelectors';
 import { useHistory } from '../../store/StoreProvider';
+import AppText from '../ui/AppText';
 import Pill from '../ui/Pill';
+
+function describeOmissions({ visitedNodeIds, biopsySuccess }, t) {
+  const count = SEGMENT_TOTAL - countSegments(visitedNodeIds);
+  return [
+    count > 0 && t('results.marks.unseen', { count }),
+    !biopsySuccess && t('results.marks.noBiopsy'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
 
 /** The pills that qualify the score of a completed `run`. */
 export default function RunMarks({ run }) {
@@ -25,6 +37,11 @@ export default function RunMarks({ run }) {
       )}
       {isFull && personalBest && !isPersonalBest && (
         <Pill label={t('results.marks.bestToBeat', { total: personalBest.total })} />
+      )}
+      {!isFull && (
+        <AppText variant="micro" isSecondary>
+          {describeOmissions(run, t)}
+        </AppText>
       )}
     </>
   );
