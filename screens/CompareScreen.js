@@ -43,7 +43,7 @@ export default function CompareScreen({ navigation }) {
       {pair && (
         <PairSheet
           pair={pair}
-          onOpen={(nodeId) => navigation.popTo(ROUTES.exploration, { nodeId })}
+          onOpen={(params) => navigation.popTo(ROUTES.exploration, params)}
           onDismiss={() => setPair(null)}
         />
       )}

@@ -14,14 +14,14 @@ import useExploration from '../components/explore/useExploration';
 import useLiveSteeringHint from '../components/explore/useLiveSteeringHint';
 import EndoscopeView from '../components/scope/EndoscopeView';
 import ScopeLayout from '../components/scope/ScopeLayout';
-import TapArea from '../components/scope/TapArea';
+import Touchable from '../components/ui/Touchable';
 import { ROUTES } from '../constants/routes';
 
 export default function ExplorationScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { getLabel, getLandmark } = useAnatomyNames();
   const [openSheet, setOpenSheet] = useState(null);
-  const exploration = useExploration(route.params);
+  const exploration = useExploration({ params: route.params, isPaused: openSheet !== null });
   const { channel, lesion, tipNodeId, aheadNodeId, headingNodeId, cardNodeId, isTouring, jumpTo } =
     exploration;
   const steeringHint = useLiveSteeringHint(channel, isTouring || cardNodeId ? null : aheadNodeId);
@@ -72,13 +72,13 @@ export default function ExplorationScreen({ navigation, route }) {
         )}
         status={<ScopeStatus nodeId={headingNodeId} message={getStatusMessage()} />}
         map={
-          <TapArea
+          <Touchable
             aria-label={t('explore.map.enlarge')}
             testID="mini-map"
             onPress={() => setOpenSheet('map')}
           >
             <MiniMap {...mapProps} />
-          </TapArea>
+          </Touchable>
         }
         panel={
           cardNodeId && (

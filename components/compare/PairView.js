@@ -36,7 +36,7 @@ export default function PairView({ side, nodeId, viewNodeId, size, onOpen }) {
         label={t('explore.comparison.openScope')}
         accessibilityLabel={t('explore.comparison.openScopeLabel', { node: getLabel(nodeId) })}
         testID={`open-scope-${side}`}
-        onPress={() => onOpen(viewNodeId)}
+        onPress={() => onOpen({ nodeId, viewNodeId })}
         style={styles.button}
       />
     </View>

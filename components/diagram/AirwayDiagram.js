@@ -1,6 +1,6 @@
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { getLobeGroup } from '../../airway/tree';
@@ -62,7 +62,7 @@ function AirwayDiagram({
       accessibilityLabel={accessibilityLabel ?? t('anatomy.diagram')}
       style={{ width, height }}
     >
-      <Svg width={width} height={height} style={styles.drawing}>
+      <Svg width={width} height={height}>
         <DiagramBranches
           geometry={geometry}
           getColor={getColor}
@@ -96,7 +96,3 @@ function AirwayDiagram({
 }
 
 export default memo(AirwayDiagram);
-
-const styles = StyleSheet.create({
-  drawing: { pointerEvents: 'none' },
-});

@@ -3,6 +3,7 @@ import { G, Path } from 'react-native-svg';
 import { useColors } from '../ui/ColorScheme';
 import { LUNG_PATHS } from './diagramLayout';
 
+const LUNG_OPACITY = 0.08;
 const HALO_WIDTH_UNITS = 6;
 const HALO_OPACITY = 0.28;
 const HOLLOW_OUTLINE_WIDTH_PT = 1.6;
@@ -24,7 +25,8 @@ export default function DiagramBranches({ geometry, getColor, highlightedNodeIds
       <Path
         d={LUNG_PATHS.join('')}
         transform={`translate(${origin[0]} ${origin[1]}) scale(${scale})`}
-        fill={colors.primaryTint}
+        fill={colors.accent}
+        fillOpacity={LUNG_OPACITY}
       />
       {haloOutline !== '' && (
         <Path

@@ -1,27 +1,34 @@
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useRef } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { findNearestNodeId } from './diagramGeometry';
 
-const MAX_TAP_DRIFT_PT = 12;
-
 /** Resolves a tap to the nearest branch. `onPressedChange` receives the node under the finger. */
 export default function DiagramTapArea({ geometry, onNodePress, onPressedChange, children }) {
-  const findNodeId = ({ x, y }) => findNearestNodeId(geometry, [x, y]);
-  const tap = Gesture.Tap()
-    .withTestId('diagram-tap')
-    .runOnJS(true)
-    .maxDistance(MAX_TAP_DRIFT_PT)
-    .onBegin((event) => onPressedChange(findNodeId(event)))
-    .onEnd((event, isSuccessful) => {
-      const nodeId = findNodeId(event);
-      if (isSuccessful && nodeId) onNodePress(nodeId);
-    })
-    .onFinalize(() => onPressedChange(null));
+  // `onPressOut` may precede `onPress`, so the node outlives the pressed state.
+  const nodeIdRef = useRef(null);
+
+  function handlePressIn({ nativeEvent: { locationX, locationY } }) {
+    nodeIdRef.current = findNearestNodeId(geometry, [locationX, locationY]);
+    onPressedChange(nodeIdRef.current);
+  }
 
   return (
-    <GestureDetector gesture={tap} touchAction="pan-y">
-      <View collapsable={false}>{children}</View>
-    </GestureDetector>
+    <Pressable
+      accessible={false}
+      focusable={false}
+      testID="diagram-tap-area"
+      onPressIn={handlePressIn}
+      onPressOut={() => onPressedChange(null)}
+      onPress={() => nodeIdRef.current && onNodePress(nodeIdRef.current)}
+      style={styles.area}
+    >
+      {children}
+    </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  // `locationX` is relative to the view that was touched, so no child may be a touch target.
+  area: { pointerEvents: 'box-only' },
+});

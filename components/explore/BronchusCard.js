@@ -2,30 +2,21 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getNode, getRoute } from '../../airway/tree';
+import { getNode } from '../../airway/tree';
 import { getSteeringHint } from '../../simulation/viewpoint';
 import { useSettings } from '../../store/StoreProvider';
-import useAnatomyNames from '../diagram/useAnatomyNames';
 import Button from '../ui/Button';
 import Pill from '../ui/Pill';
 import BronchusHeading from './BronchusHeading';
-import { isContinuation } from './bronchusGroups';
 import { describeSteering } from './describeSteering';
 import FactRow from './FactRow';
+import LandmarkFact from './LandmarkFact';
 import PanelCard from './PanelCard';
-
-const ROUTE_SEPARATOR = ' › ';
-
-function getRouteFromTrachea(nodeId) {
-  return getRoute(nodeId).filter(
-    (node) => node.level === 'trachea' || (node.side !== 'C' && !isContinuation(node)),
-  );
-}
+import RouteFact from './RouteFact';
 
 /** What to know about one bronchus: its names, its route, a landmark and how to steer in. */
 export default function BronchusCard({ nodeId, hasLesion, onShowMe, onSteer }) {
   const { t } = useTranslation();
-  const { getShortLabel, getLandmark } = useAnatomyNames();
   const operatorPosition = useSettings((settings) => settings.operatorPosition);
   const leverDirection = useSettings((settings) => settings.leverDirection);
   const hint = useMemo(
@@ -33,7 +24,6 @@ export default function BronchusCard({ nodeId, hasLesion, onShowMe, onSteer }) {
     [nodeId, operatorPosition],
   );
   const isBronchus = getNode(nodeId).side !== 'C';
-  const route = getRouteFromTrachea(nodeId).map((node) => getShortLabel(node.id));
 
   const actions = (
     <>
@@ -64,15 +54,8 @@ export default function BronchusCard({ nodeId, hasLesion, onShowMe, onSteer }) {
       <BronchusHeading nodeId={nodeId}>
         {hasLesion && <Pill tone="violet" label={t('explore.lesion')} />}
       </BronchusHeading>
-      {isBronchus && (
-        <FactRow
-          icon="git-branch-outline"
-          label={t('explore.card.route')}
-          text={route.join(ROUTE_SEPARATOR)}
-          testID="card-route"
-        />
-      )}
-      <FactRow icon="eye-outline" label={t('explore.card.landmark')} text={getLandmark(nodeId)} />
+      {isBronchus && <RouteFact nodeId={nodeId} />}
+      <LandmarkFact nodeId={nodeId} />
       {nodeId !== 'CARINA' && (
         <FactRow
           icon="navigate-outline"

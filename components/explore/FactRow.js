@@ -7,8 +7,8 @@ import Icon from '../ui/Icon';
 
 /** One fact about a bronchus. The smallest phones show `label` to screen readers only. */
 export default function FactRow({ icon, label, text, testID }) {
-  const { isCompact } = useScopeLayout();
-  const variant = isCompact ? 'caption' : 'body';
+  const { isCompact, isTablet } = useScopeLayout();
+  const variant = isTablet ? 'body' : 'caption';
   return (
     <View accessible accessibilityLabel={`${label}: ${text}`} style={styles.row}>
       <Icon

@@ -13,7 +13,7 @@ export default function PanelCard({ actions, testID, children }) {
       <ScrollView
         alwaysBounceVertical={false}
         persistentScrollbar
-        contentContainerStyle={[styles.body, { gap: padding }]}
+        contentContainerStyle={[styles.body, { gap: isTablet ? spacing.md : spacing.sm }]}
       >
         {children}
       </ScrollView>

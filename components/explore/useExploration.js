@@ -16,10 +16,13 @@ function isApproaching(tipNodeId, { nodeId, viewpointNodeId }) {
 }
 
 /**
- * The state of Free exploration. The route parameter `nodeId` requests a jump, and `caseSpec` adds
- * that case's lesion. `aheadNodeId` is the jump's target for as long as the tip is heading for it.
+ * The state of Free exploration. The route parameter `caseSpec` opens it at that case's lesion;
+ * otherwise `nodeId` requests a jump. `viewNodeId` replaces the jump's viewpoint with that of another
+ * node. In the result, `aheadNodeId` is the target for as long as the tip is heading for it.
  */
-export default function useExploration({ nodeId: requestedNodeId, caseSpec } = {}) {
+export default function useExploration({ params = {}, isPaused }) {
+  const { caseSpec, viewNodeId } = params;
+  const requestedNodeId = caseSpec ? undefined : params.nodeId;
   const navigation = useNavigation();
   const operatorPosition = useSettings((settings) => settings.operatorPosition);
   const [lesion] = useState(() => (caseSpec ? getLesion(caseSpec) : null));
@@ -27,15 +30,16 @@ export default function useExploration({ nodeId: requestedNodeId, caseSpec } = {
   const [cardNodeId, setCardNodeId] = useState(requestedNodeId ?? lesion?.nodeId ?? null);
   const { channel, nodeId, isTouring, setScope, playTour, stopTour } = useFreeScope({
     lesion,
+    isPaused,
     createInitialScope: () =>
-      lesion && !requestedNodeId
+      lesion
         ? createLesionViewScope(lesion, { operatorPosition })
         : createViewpointScope(requestedNodeId ?? START_NODE_ID, { operatorPosition }),
   });
 
   const moveToViewpoint = useCallback(
-    (targetNodeId) => {
-      const viewpoint = createViewpointScope(targetNodeId, { operatorPosition });
+    (targetNodeId, viewpointOwnerId = targetNodeId) => {
+      const viewpoint = createViewpointScope(viewpointOwnerId, { operatorPosition });
       const isBronchus = getNode(targetNodeId).side !== 'C';
       setScope(viewpoint);
       setTarget(isBronchus ? { nodeId: targetNodeId, viewpointNodeId: viewpoint.nodeId } : null);
@@ -54,10 +58,11 @@ export default function useExploration({ nodeId: requestedNodeId, caseSpec } = {
   useFocusEffect(
     useCallback(() => {
       if (!requestedNodeId) return;
-      jumpTo(requestedNodeId);
+      moveToViewpoint(requestedNodeId, viewNodeId);
+      setCardNodeId(requestedNodeId);
       // Cleared, so that coming back to this screen does not repeat the jump.
       navigation.setParams({ nodeId: undefined });
-    }, [jumpTo, navigation, requestedNodeId]),
+    }, [moveToViewpoint, navigation, requestedNodeId, viewNodeId]),
   );
 
   function showRoute(targetNodeId) {

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import useAnatomyNames from '../diagram/useAnatomyNames';
 import BronchusHeading from '../explore/BronchusHeading';
-import FactRow from '../explore/FactRow';
+import LandmarkFact from '../explore/LandmarkFact';
 import PanelCard from '../explore/PanelCard';
+import RouteFact from '../explore/RouteFact';
 import useScopeLayout from '../scope/useScopeLayout';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
@@ -16,7 +17,7 @@ import { getVerdict } from './verdicts';
 export default function FeedbackPanel({ mode, answer, isLastQuestion, onNext }) {
   const { t } = useTranslation();
   const { isCompact } = useScopeLayout();
-  const { getLabel, getLandmark } = useAnatomyNames();
+  const { getLabel } = useAnatomyNames();
   const { key, icon, tone } = getVerdict(answer);
 
   const nextButton = (
@@ -45,11 +46,8 @@ export default function FeedbackPanel({ mode, answer, isLastQuestion, onNext }) 
         </View>
       </View>
       <BronchusHeading nodeId={answer.nodeId} />
-      <FactRow
-        icon="eye-outline"
-        label={t('explore.card.landmark')}
-        text={getLandmark(answer.nodeId)}
-      />
+      <LandmarkFact nodeId={answer.nodeId} />
+      <RouteFact nodeId={answer.nodeId} />
     </PanelCard>
   );
 }

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { getRoute } from '../../airway/tree';
+import useAnatomyNames from '../diagram/useAnatomyNames';
+import { isContinuation } from './bronchusGroups';
+import FactRow from './FactRow';
+
+const ROUTE_SEPARATOR = ' › ';
+
+function getRouteFromTrachea(nodeId) {
+  return getRoute(nodeId).filter(
+    (node) => node.level === 'trachea' || (node.side !== 'C' && !isContinuation(node)),
+  );
+}
+
+export default function RouteFact({ nodeId }) {
+  const { t } = useTranslation();
+  const { getShortLabel } = useAnatomyNames();
+  const names = getRouteFromTrachea(nodeId).map((node) => getShortLabel(node.id));
+  return (
+    <FactRow
+      icon="git-branch-outline"
+      label={t('explore.card.route')}
+      text={names.join(ROUTE_SEPARATOR)}
+      testID="card-route"
+    />
+  );
+}
