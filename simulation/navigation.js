@@ -7,6 +7,7 @@ import { computeSteering } from './steeringAim';
 
 /** Past the 3 mm at which a bronchus counts as visited, with a margin. */
 const ARRIVAL_DEPTH_MM = 4;
+/** Even a short trunk offers this length of arrival depths, so that one frame cannot skip them. */
 const MIN_ARRIVAL_RANGE_MM = 2;
 
 const LOOKAHEAD_PER_RADIUS = 1.8;

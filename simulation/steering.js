@@ -15,9 +15,10 @@ import { computeSteering } from './steeringAim';
 
 export { computeSteering };
 
-// Advancing starts below the first error and continues up to the second, so advice does not flicker.
+// Advancing starts below the first error and continues up to the second. The gap keeps the advice
+// from flickering, and is small enough to leave a learner half a second to stop.
 const START_ERROR_DEG = 12;
-const STOP_ERROR_DEG = 22;
+const STOP_ERROR_DEG = 17;
 
 /** Advancing stops when the wall is within `SAFE_CLEARANCE_MM` of the point this far ahead. */
 const PROBE_DISTANCE_MM = 1.5;
@@ -63,8 +64,9 @@ function planRouteStep(scope, targetNodeId, lesion) {
 
   const steering = computeRouteSteering(scope, routeLocation, targetNodeId, lesion);
   const maxErrorDeg = scope.heldMotion === 'advance' ? STOP_ERROR_DEG : START_ERROR_DEG;
-  if (steering.errorDeg > maxErrorDeg)
+  if (steering.errorDeg > maxErrorDeg) {
     return createPlan(nextNodeId, steering, { isAligned: false });
+  }
   if (isWallAhead(scope, lesion)) return planWithdrawal(scope, nextNodeId);
   return createPlan(nextNodeId, steering, { motion: 'advance' });
 }
