@@ -1,0 +1,158 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import ProcedureScreen from '../../screens/ProcedureScreen';
+import { filterIds, RECORD_KINDS } from '../../storage/keys';
+import {
+  endExam,
+  getDrawnSnapshot,
+  getReadout,
+  pressButton,
+  startCase,
+  tapTool,
+  waitIdle,
+} from '../support/procedureDriver';
+import { flushPromises, renderApp } from '../support/renderApp';
+import { pressHold } from '../support/scopeControls';
+
+function readRecords({ keyValueStore }, kind) {
+  const entries = keyValueStore.getEntries();
+  return filterIds(Object.keys(entries), kind).map(
+    (id) => JSON.parse(entries[`${kind}:${id}`]).data,
+  );
+}
+
+const readRunStates = (app) => readRecords(app, RECORD_KINDS.run).map(({ run }) => run.state);
+
+/** Both presses arrive before React renders the result of the first. */
+async function pressTwice(testID) {
+  const button = screen.getByTestId(testID);
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await flushPromises();
+}
+
+describe('pausing', () => {
+  test.each(['pause-button', 'end-exam-button'])('%s stops the timer', async (testID) => {
+    const app = await startCase();
+    await waitIdle(app, 2000);
+    await tapTool(testID);
+    await waitIdle(app, 5000);
+    expect(getReadout('elapsed-time')).toHaveTextContent('00:02');
+  });
+
+  test('Resume continues the timer from where it stopped', async () => {
+    const app = await startCase();
+    await tapTool('pause-button');
+    await waitIdle(app, 5000);
+    await pressButton('resume-button');
+    await waitIdle(app, 1000);
+    expect(getReadout('elapsed-time')).toHaveTextContent('00:01');
+  });
+
+  test('backgrounding releases a held control and opens the pause menu', async () => {
+    const app = await startCase();
+    pressHold('advance-button');
+    await app.advanceTime(200);
+    await app.changeAppState('background');
+    await app.changeAppState('active');
+    const { depthMm } = getDrawnSnapshot().scope;
+
+    await pressButton('resume-button');
+    await app.advanceTime(500);
+    expect(getDrawnSnapshot().scope.depthMm).toBe(depthMm);
+  });
+
+  test('going back opens the pause menu and keeps the case', async () => {
+    const app = await startCase();
+    act(() => screen.UNSAFE_getByType(ProcedureScreen).props.navigation.goBack());
+    await flushPromises();
+    expect(screen.getByTestId('pause-menu')).toBeOnTheScreen();
+    expect(readRunStates(app)).toEqual([]);
+  });
+
+  test('the pause menu explains the grading', async () => {
+    await startCase();
+    await tapTool('pause-button');
+    await pressButton('help-button');
+    expect(screen.getByText('Time · 40 points')).toBeOnTheScreen();
+  });
+});
+
+describe('leaving a case', () => {
+  test('Quit asks first, saves the run as abandoned and returns to Title', async () => {
+    const app = await startCase();
+    await tapTool('pause-button');
+    await pressButton('quit-button');
+    expect(readRunStates(app)).toEqual([]);
+
+    await pressButton('confirm-quit-button');
+    expect(readRunStates(app)).toEqual(['abandoned']);
+    expect(screen.getByTestId('title-screen')).toBeOnTheScreen();
+  });
+
+  test('Restart asks first, saves the run as abandoned and resets the timer', async () => {
+    const app = await startCase();
+    await waitIdle(app, 3000);
+    await tapTool('pause-button');
+    await pressButton('restart-button');
+    expect(readRunStates(app)).toEqual([]);
+
+    await pressButton('confirm-restart-button');
+    await waitIdle(app, 1000);
+    expect(readRunStates(app)).toEqual(['abandoned']);
+    expect(getReadout('elapsed-time')).toHaveTextContent('00:01');
+  });
+
+  test('End exam says what remains unseen', async () => {
+    await startCase();
+    await tapTool('end-exam-button');
+    expect(screen.getByText('19 of 19 segments not yet seen')).toBeOnTheScreen();
+    expect(screen.getByText(/Left: B1\+2, B3, B4/)).toBeOnTheScreen();
+    expect(screen.getByText('No biopsy taken')).toBeOnTheScreen();
+  });
+
+  test('Keep going returns from End exam to the running case', async () => {
+    const app = await startCase();
+    await tapTool('end-exam-button');
+    await pressButton('keep-going-button');
+    await waitIdle(app, 1000);
+    expect(getReadout('elapsed-time')).toHaveTextContent('00:01');
+  });
+
+  test('declining the resume prompt saves the run as abandoned', async () => {
+    const { keyValueStore, unmount } = await startCase();
+    unmount();
+    const app = await renderApp({ entries: keyValueStore.getEntries() });
+    await pressButton('decline-resume-button');
+    expect(readRunStates(app)).toEqual(['abandoned']);
+    expect(readRecords(app, RECORD_KINDS.autosave)).toEqual([]);
+  });
+});
+
+describe('a double tap', () => {
+  test('on Begin starts one running case', async () => {
+    const app = await renderApp();
+    await pressButton('start-case-button');
+    await pressTwice('begin-button');
+    expect(readRecords(app, RECORD_KINDS.autosave)).toHaveLength(1);
+    expect(screen.queryByTestId('pause-menu')).toBeNull();
+  });
+
+  test('on End exam stores one run', async () => {
+    const app = await startCase();
+    await tapTool('end-exam-button', 2);
+    await pressTwice('confirm-end-exam-button');
+    expect(readRunStates(app)).toEqual(['completed']);
+    expect(screen.getByTestId('total-score')).toBeOnTheScreen();
+  });
+
+  test('on Retry starts one running case', async () => {
+    const app = await startCase();
+    await endExam();
+    await pressTwice('retry-button');
+    expect(readRecords(app, RECORD_KINDS.autosave)).toHaveLength(1);
+    expect(screen.getByTestId('advance-button')).toBeOnTheScreen();
+  });
+});
