@@ -9,11 +9,20 @@ const transformIgnorePatterns = [
   ...otherIgnorePatterns,
 ];
 
+// Metro bundles gesture-handler's source. In its CommonJS build, Swipeable's callbacks are not worklets.
+const GESTURE_HANDLER_SOURCE = '<rootDir>/node_modules/react-native-gesture-handler/src';
+const moduleNameMapper = {
+  '^react-native-gesture-handler$': GESTURE_HANDLER_SOURCE,
+  '^react-native-gesture-handler/jest-utils$': `${GESTURE_HANDLER_SOURCE}/jestUtils`,
+  '^react-native-gesture-handler/ReanimatedSwipeable$': `${GESTURE_HANDLER_SOURCE}/components/ReanimatedSwipeable`,
+};
+
 const createPlatformProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: [`<rootDir>/test/${APP_DIRECTORIES}/**/*.test.js`],
   resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper,
   setupFilesAfterEnv: [
     '<rootDir>/test/support/setupAirway.js',
     '<rootDir>/test/support/setupNative.js',

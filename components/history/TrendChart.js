@@ -12,7 +12,7 @@ const MAX_MARKER_RADIUS = 4.5;
 const MARKER_WIDTH_FRACTION = 0.25;
 const X_LABEL_GAP = 20;
 
-// `divisor` converts a value to the unit in which round axis ticks are wanted.
+// `divisor` converts a value to the unit in which axis ticks are round.
 const AXES = {
   score: { divisor: 1, minimumRange: 100 },
   time: { divisor: 60, minimumRange: 4 },

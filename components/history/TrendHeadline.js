@@ -34,6 +34,7 @@ export default function TrendHeadline({ cohort, metricName }) {
     runCount: cohort.runs.length,
     cohort: t(`history.chart.cohorts.${cohort.name}`),
     start: metric.formatValue(trend.startValue),
+    end: metric.formatValue(trend.endValue),
   });
 
   return (

@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { flushPromises, renderApp } from './renderApp';
 
@@ -27,13 +26,4 @@ export function getChartPoints() {
 
 export function getRowLabels() {
   return screen.queryAllByTestId('history-row').map((row) => row.props.accessibilityLabel);
-}
-
-/** Swipes the row at `rowIndex` to the left, which reveals its Delete button. */
-export async function swipeRow(rowIndex) {
-  let ancestor = screen.getAllByTestId('history-row')[rowIndex];
-  while (ancestor.props.gesture?.handlerName !== 'PanGestureHandler') ancestor = ancestor.parent;
-  const swipeEvents = [0, -20, -60, -100].map((translationX) => ({ translationX }));
-  act(() => fireGestureHandler(ancestor.props.gesture, swipeEvents));
-  await flushPromises();
 }
