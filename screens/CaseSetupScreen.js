@@ -1,22 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import useOpenProcedure from '../components/procedure/useOpenProcedure';
 import DifficultyPicker from '../components/setup/DifficultyPicker';
+import ExamOutline from '../components/setup/ExamOutline';
 import GradingCard from '../components/setup/GradingCard';
+import HelpOptions from '../components/setup/HelpOptions';
 import Button from '../components/ui/Button';
-import Card from '../components/ui/Card';
 import Columns from '../components/ui/Columns';
 import Screen from '../components/ui/Screen';
-import Section from '../components/ui/Section';
-import ToggleRow from '../components/ui/ToggleRow';
 import useLayout from '../components/ui/useLayout';
+import { spacing } from '../constants/theme';
 import { selectHasCompletedRun } from '../store/historySelectors';
 import { useHaptics, useHistory, useProcedure, useSettings } from '../store/StoreProvider';
 
 export default function CaseSetupScreen({ navigation }) {
   const { t } = useTranslation();
-  const { isShort } = useLayout();
+  const { isShort, isTablet } = useLayout();
   const haptics = useHaptics();
   const openProcedure = useOpenProcedure();
   const beginCase = useProcedure((state) => state.beginCase);
@@ -31,16 +32,26 @@ export default function CaseSetupScreen({ navigation }) {
     isGuided: !hasCompletedRun,
     ...choices,
   };
-  const createSetter = (name) => (value) => {
+
+  function updateChoices(patch) {
     haptics.playSelection();
-    setChoices({ ...choices, [name]: value });
-  };
+    setChoices({ ...choices, ...patch });
+  }
 
   function handleBegin() {
     beginCase(options);
     openProcedure();
   }
 
+  const difficultyPicker = (
+    <DifficultyPicker
+      value={options.difficulty}
+      onChange={(difficulty) => updateChoices({ difficulty })}
+    />
+  );
+  const helpOptions = (
+    <HelpOptions labelsOn={options.labelsOn} isGuided={options.isGuided} onChange={updateChoices} />
+  );
   const beginButton = (
     <Button
       icon="play"
@@ -48,42 +59,43 @@ export default function CaseSetupScreen({ navigation }) {
       isCompact={isShort}
       testID="begin-button"
       onPress={handleBegin}
+      style={[isShort && styles.headerButton, isTablet && styles.tabletButton]}
     />
   );
+
   return (
     <Screen
       title={t('shell.setup.title')}
       subtitle={t('shell.setup.subtitle')}
       onBack={navigation.goBack}
       headerRight={isShort && beginButton}
+      contentStyle={isTablet && styles.tabletContent}
       footer={!isShort && beginButton}
     >
-      <Columns>
-        <DifficultyPicker value={options.difficulty} onChange={createSetter('difficulty')} />
+      {isTablet ? (
         <>
-          <Section title={t('shell.setup.help')}>
-            <Card>
-              <ToggleRow
-                icon="pricetag"
-                label={t('shell.setup.labels')}
-                description={t('shell.setup.labelsDescription')}
-                value={options.labelsOn}
-                testID="labels-toggle"
-                onChange={createSetter('labelsOn')}
-              />
-              <ToggleRow
-                icon="footsteps"
-                label={t('shell.setup.guide')}
-                description={t('shell.setup.guideDescription')}
-                value={options.isGuided}
-                testID="guide-toggle"
-                onChange={createSetter('isGuided')}
-              />
-            </Card>
-          </Section>
+          {difficultyPicker}
+          <Columns>
+            {helpOptions}
+            <GradingCard />
+          </Columns>
+          <ExamOutline />
+        </>
+      ) : (
+        <>
+          <Columns>
+            {difficultyPicker}
+            {helpOptions}
+          </Columns>
           <GradingCard />
         </>
-      </Columns>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  headerButton: { minWidth: 160 },
+  tabletContent: { gap: spacing.xl },
+  tabletButton: { width: 420, alignSelf: 'center' },
+});

@@ -14,7 +14,7 @@ import { spacing } from '../constants/theme';
 
 export default function TitleScreen() {
   const { t } = useTranslation();
-  const { isLandscape, isCompact } = useLayout();
+  const { isLandscape, isCompact, isTablet } = useLayout();
   usePreloadedAirwayAssets();
 
   const footnote = (
@@ -25,7 +25,7 @@ export default function TitleScreen() {
   return (
     <Screen testID="title-screen">
       {isLandscape ? (
-        <View style={styles.columns}>
+        <View style={[styles.columns, isTablet && styles.tabletColumns]}>
           <View style={styles.heroColumn}>
             <TitleHero />
             {footnote}
@@ -53,7 +53,8 @@ export default function TitleScreen() {
 
 const styles = StyleSheet.create({
   columns: { flexGrow: 1, flexDirection: 'row', gap: spacing.xl },
-  heroColumn: { flex: 5, gap: spacing.sm },
+  tabletColumns: { gap: 2 * spacing.xxl },
+  heroColumn: { flex: 5, gap: spacing.sm, paddingTop: spacing.sm },
   menuColumn: { flex: 6, gap: spacing.sm },
   centred: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,29 +1,49 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { PICTURES } from '../../assets/thumbnails';
+import { spacing } from '../../constants/theme';
 import OptionCard from '../ui/OptionCard';
 import Section from '../ui/Section';
 import useLayout from '../ui/useLayout';
 
 const DIFFICULTIES = ['basic', 'standard'];
-const IMAGE_SIZES = { dense: 52, phone: 72, tablet: 128 };
+const PHONE_IMAGE_SIZE = 72;
+const COMPACT_IMAGE_SIZE = 52;
+const TABLET_IMAGE_HEIGHT_FRACTION = 0.24;
+
+function getImageSize({ height, isCompact, isShort, isTablet }) {
+  if (isTablet) return Math.round(height * TABLET_IMAGE_HEIGHT_FRACTION);
+  return isCompact || isShort ? COMPACT_IMAGE_SIZE : PHONE_IMAGE_SIZE;
+}
 
 export default function DifficultyPicker({ value, onChange }) {
   const { t } = useTranslation();
-  const { isCompact, isTablet } = useLayout();
-  const phoneImageSize = isCompact ? IMAGE_SIZES.dense : IMAGE_SIZES.phone;
+  const layout = useLayout();
   return (
-    <Section accessibilityRole="radiogroup" title={t('shell.setup.difficulty')}>
-      {DIFFICULTIES.map((difficulty) => (
-        <OptionCard
-          key={difficulty}
-          title={t(`common.difficulty.${difficulty}`)}
-          description={t(`shell.setup.lesionSite.${difficulty}`)}
-          imageSize={isTablet ? IMAGE_SIZES.tablet : phoneImageSize}
-          isSelected={difficulty === value}
-          testID={`difficulty-${difficulty}`}
-          onPress={() => onChange(difficulty)}
-        />
-      ))}
+    <Section title={t('shell.setup.difficulty')}>
+      <View accessibilityRole="radiogroup" style={layout.isTablet ? styles.row : styles.stack}>
+        {DIFFICULTIES.map((difficulty) => (
+          <OptionCard
+            key={difficulty}
+            title={t(`common.difficulty.${difficulty}`)}
+            description={t(`shell.setup.lesionSite.${difficulty}`)}
+            image={PICTURES[difficulty]}
+            imageSize={getImageSize(layout)}
+            isImageAbove={layout.isTablet && !layout.isLandscape}
+            isSelected={difficulty === value}
+            testID={`difficulty-${difficulty}`}
+            onPress={() => onChange(difficulty)}
+            style={layout.isTablet && styles.tabletCard}
+          />
+        ))}
+      </View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.lg },
+  tabletCard: { flex: 1, gap: spacing.lg, padding: spacing.lg },
+});

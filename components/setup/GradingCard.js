@@ -6,6 +6,8 @@ import { spacing } from '../../constants/theme';
 import { MAX_SCORES } from '../../simulation/scoring';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
+import Section from '../ui/Section';
+import useLayout from '../ui/useLayout';
 
 const CRITERIA = [
   { labelKey: 'shell.setup.time', points: `${MAX_SCORES.timeScore}` },
@@ -16,32 +18,36 @@ const CRITERIA = [
 
 export default function GradingCard() {
   const { t } = useTranslation();
+  const { isShort, isCompact, isTablet } = useLayout();
+  const isOneRow = isShort && !isCompact;
   return (
-    <Card tone="primary" style={styles.card}>
-      <AppText accessibilityRole="header" variant="label">
-        {t('shell.setup.grading')}
-      </AppText>
-      <View style={styles.criteria}>
-        {CRITERIA.map(({ labelKey, points }) => (
-          <View key={labelKey} accessible style={styles.criterion}>
-            <AppText variant="title" tone="primary">
-              {points}
-            </AppText>
-            <AppText variant="caption" isSecondary>
-              {t(labelKey)}
-            </AppText>
-          </View>
-        ))}
-      </View>
-      <AppText variant="caption" isSecondary>
-        {t('shell.setup.gradingNote', { total: SEGMENT_TOTAL })}
-      </AppText>
-    </Card>
+    <Section title={t('shell.setup.grading')} style={isTablet && styles.tabletSection}>
+      <Card tone="primary" style={[styles.card, isOneRow && styles.rowCard]}>
+        <View style={[styles.criteria, isOneRow && styles.rowItem]}>
+          {CRITERIA.map(({ labelKey, points }) => (
+            <View key={labelKey} accessible style={styles.criterion}>
+              <AppText variant="title" tone="primary">
+                {points}
+              </AppText>
+              <AppText variant="caption" isSecondary>
+                {t(labelKey)}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        <AppText variant="caption" isSecondary align="center" style={isOneRow && styles.rowItem}>
+          {t('shell.setup.gradingNote', { total: SEGMENT_TOTAL })}
+        </AppText>
+      </Card>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  tabletSection: { flexGrow: 1 },
+  card: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  rowCard: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
+  rowItem: { flex: 1 },
   criteria: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   criterion: { flexGrow: 1, alignItems: 'center' },
 });

@@ -1,27 +1,28 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
-import { radii, scopeColors, shadows } from '../../constants/theme';
+import { radii, shadows } from '../../constants/theme';
+import { useColors } from '../ui/ColorScheme';
 import OctagonImage, { OCTAGON_POINTS } from '../ui/OctagonImage';
 
-const BEZEL_FRACTION = 0.03;
+const IMAGE_FRACTION = 0.92;
 
-/** A picture in a dark bezel, like the endoscopy monitor. It takes no space in its parent. */
+/** A picture inside the rim of the app's icon. It takes no space in its parent. */
 export default function ScopePicture({ source, size }) {
-  const bezelWidth = Math.round(size * BEZEL_FRACTION);
+  const colors = useColors();
   return (
     <View style={[styles.frame, { width: size, height: size }]}>
       <View style={styles.glow} />
-      <Svg width={size} height={size} viewBox="-2 -2 104 104" style={StyleSheet.absoluteFill}>
+      <Svg width={size} height={size} viewBox="-1 -1 102 102" style={StyleSheet.absoluteFill}>
         <Polygon
           points={OCTAGON_POINTS}
-          fill={scopeColors.background}
-          stroke={scopeColors.background}
-          strokeWidth={4}
+          fill={colors.surface}
+          stroke={colors.primary}
+          strokeWidth={1.4}
           strokeLinejoin="round"
         />
       </Svg>
-      <OctagonImage source={source} size={size - 2 * bezelWidth} />
+      <OctagonImage source={source} size={size * IMAGE_FRACTION} />
     </View>
   );
 }

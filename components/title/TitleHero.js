@@ -2,13 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { PICTURES } from '../../assets/thumbnails';
 import { spacing } from '../../constants/theme';
 import AppText from '../ui/AppText';
 import { useColors } from '../ui/ColorScheme';
 import useLayout from '../ui/useLayout';
+import ScopePicture from './ScopePicture';
 
 const MIN_PICTURE_SIZE = 96;
-const MAX_PICTURE_SIZE = { phone: 300, tablet: 460 };
+const MAX_PICTURE_SIZE = { phone: 300, tablet: 480 };
 
 /** The picture and the name. The picture takes the height that the rest of Title leaves free. */
 export default function TitleHero() {
@@ -28,7 +30,9 @@ export default function TitleHero() {
       <View
         onLayout={fitPicture}
         style={[styles.pictureArea, { maxHeight: MAX_PICTURE_SIZE[isTablet ? 'tablet' : 'phone'] }]}
-      ></View>
+      >
+        {pictureSize > 0 && <ScopePicture source={PICTURES.title} size={pictureSize} />}
+      </View>
       <View>
         <AppText
           accessibilityRole="header"
@@ -48,8 +52,8 @@ export default function TitleHero() {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
-  denseHero: { gap: spacing.sm },
+  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingBottom: spacing.sm },
+  denseHero: { gap: spacing.sm, paddingBottom: 0 },
   pictureArea: {
     flexGrow: 1,
     minHeight: MIN_PICTURE_SIZE,

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import Card from './Card';
@@ -14,6 +14,7 @@ export default function OptionCard({
   description,
   image,
   imageSize = 68,
+  isImageAbove = false,
   icon,
   tone,
   isSelected,
@@ -27,21 +28,32 @@ export default function OptionCard({
       accessibilityLabel={title}
       accessibilityHint={description}
       aria-checked={isSelected}
-      style={[styles.card, isSelected && { borderColor: colors.primaryText }, style]}
+      style={[
+        styles.card,
+        isImageAbove && styles.column,
+        isSelected && { borderColor: colors.primaryText },
+        style,
+      ]}
       {...touchableProps}
     >
       {image && <OctagonImage source={image} size={imageSize} />}
-      {icon && <IconTile icon={icon} tone={tone} />}
-      <LabelBlock label={title} description={description} variant="heading" />
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        color={isSelected ? colors.primaryText : colors.controlOff}
-      />
+      <View style={[styles.row, isImageAbove ? styles.rowBelow : styles.rowBeside]}>
+        {icon && <IconTile icon={icon} tone={tone} />}
+        <LabelBlock label={title} description={description} variant="heading" />
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={isSelected ? colors.primaryText : colors.controlOff}
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md, borderWidth: 2 },
+  column: { flexDirection: 'column' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  rowBeside: { flex: 1 },
+  rowBelow: { alignSelf: 'stretch' },
 });

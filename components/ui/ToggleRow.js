@@ -6,6 +6,7 @@ import { useColors } from './ColorScheme';
 import IconTile from './IconTile';
 import LabelBlock from './LabelBlock';
 import Touchable from './Touchable';
+import useLayout from './useLayout';
 
 const THUMB_SIZE = 24;
 const THUMB_INSET = 3;
@@ -14,6 +15,7 @@ const THUMB_TRAVEL = 20;
 /** A setting whose whole row is the switch. It has no padding: put it in a `Card`. */
 export default function ToggleRow({ icon, tone, label, description, value, onChange, testID }) {
   const colors = useColors();
+  const { isCompact } = useLayout();
   const isMotionReduced = useReducedMotion();
   const thumbStyle = {
     backgroundColor: colors.onPrimary,
@@ -31,7 +33,7 @@ export default function ToggleRow({ icon, tone, label, description, value, onCha
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isCompact && <IconTile icon={icon} tone={tone} />}
       <LabelBlock label={label} description={description} />
       <View style={[styles.track, { backgroundColor: value ? colors.primary : colors.controlOff }]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
