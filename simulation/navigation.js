@@ -18,7 +18,7 @@ const MAX_LOOKAHEAD_MM = 16;
 const WRONG_FUNNEL_OFFSET = 0.9;
 const RECOVERED_OFFSET = 0.25;
 
-/** The route is moved aside over this distance before and after a lesion. */
+/** The route is moved aside over this distance before a lesion. */
 const DETOUR_LENGTH_MM = 7;
 
 /** Returns the first node of the route to `targetNodeId` that is not on the route to `nodeId`. */
@@ -62,23 +62,25 @@ export function locateOnRoute(scope, targetNodeId) {
   return { depthMm, radiusMm, isOffRoute: isInWrongFunnel };
 }
 
-/** Returns the point of the route to steer at: ahead on the centerline, and clear of `lesion`. */
-function computeAimPoint(routeLocation, targetNodeId, lesion) {
-  const lookaheadMm = clamp(
-    routeLocation.radiusMm * LOOKAHEAD_PER_RADIUS,
-    MIN_LOOKAHEAD_MM,
-    MAX_LOOKAHEAD_MM,
-  );
-  const aimDepthMm = routeLocation.depthMm + lookaheadMm;
-  const { position, tangent } = sampleRoute(targetNodeId, aimDepthMm);
-  const overshootMm = Math.max(aimDepthMm - getNode(targetNodeId).endDepthMm, 0);
-  vec3.scaleAndAdd(position, position, tangent, overshootMm);
-  if (!lesion || !isOnRoute(lesion.nodeId, targetNodeId)) return position;
+/** Returns the centerline point at `depthMm`, continuing straight on past the end of `nodeId`. */
+function getCenterlinePoint(nodeId, depthMm) {
+  const { position, tangent } = sampleRoute(nodeId, depthMm);
+  const overshootMm = Math.max(depthMm - getNode(nodeId).endDepthMm, 0);
+  return vec3.scaleAndAdd(position, position, tangent, overshootMm);
+}
 
-  // The detour is widest while the lesion lies between the tip and the aim point.
-  const gapMm = Math.max(lesion.depthMm - aimDepthMm, routeLocation.depthMm - lesion.depthMm, 0);
-  const detourMm = (lesion.heightMm / 2) * (1 - smoothstep(0, DETOUR_LENGTH_MM, gapMm));
-  return vec3.scaleAndAdd([], position, lesion.normal, detourMm);
+/** Returns the point of the route to steer at: ahead on the centerline, and clear of `lesion`. */
+function computeAimPoint({ depthMm, radiusMm }, targetNodeId, lesion) {
+  const lookaheadMm = clamp(radiusMm * LOOKAHEAD_PER_RADIUS, MIN_LOOKAHEAD_MM, MAX_LOOKAHEAD_MM);
+  const isLesionAhead =
+    lesion && isOnRoute(lesion.nodeId, targetNodeId) && depthMm < lesion.depthMm;
+  if (!isLesionAhead) return getCenterlinePoint(targetNodeId, depthMm + lookaheadMm);
+
+  // Aim at the gap beside the lesion first. Aiming beyond it would cut the corner across it.
+  const aimDepthMm = clamp(lesion.depthMm, depthMm + MIN_LOOKAHEAD_MM, depthMm + lookaheadMm);
+  const detourFraction = smoothstep(lesion.depthMm - DETOUR_LENGTH_MM, lesion.depthMm, aimDepthMm);
+  const point = getCenterlinePoint(targetNodeId, aimDepthMm);
+  return vec3.scaleAndAdd(point, point, lesion.normal, (detourFraction * lesion.heightMm) / 2);
 }
 
 /** Returns the steering that keeps the tip on the route to `targetNodeId`. */

@@ -20,9 +20,11 @@ export { computeSteering };
 const START_ERROR_DEG = 12;
 const STOP_ERROR_DEG = 17;
 
-/** Advancing stops when the wall is within `SAFE_CLEARANCE_MM` of the point this far ahead. */
-const PROBE_DISTANCE_MM = 1.5;
+/** Advancing stops when the wall is within `SAFE_CLEARANCE_MM` of a point this far ahead. */
+const PROBE_DISTANCES_MM = [0.5, 1, 1.5];
 const SAFE_CLEARANCE_MM = 0.7;
+/** With the wall ahead and less than this left to correct, only withdrawing helps. */
+const MIN_CORRECTION_DEG = 2;
 
 /** An approach stops this far from the lesion's aim point. A tip at rest may be a little farther. */
 const BIOPSY_RANGE_MM = 7;
@@ -51,10 +53,12 @@ function planWithdrawal(scope, nextNodeId) {
 }
 
 function isWallAhead(scope, lesion) {
-  if (scope.clearanceMm > SAFE_CLEARANCE_MM + PROBE_DISTANCE_MM) return false;
-  const probe = vec3.scaleAndAdd([], scope.position, getViewDirection(scope), PROBE_DISTANCE_MM);
-  const clearanceMm = computeWallDistance(probe, scope.nodeId, lesion?.spheres);
-  return clearanceMm < Math.min(SAFE_CLEARANCE_MM, scope.clearanceMm);
+  const minClearanceMm = Math.min(SAFE_CLEARANCE_MM, scope.clearanceMm);
+  return PROBE_DISTANCES_MM.some((distanceMm) => {
+    if (scope.clearanceMm - distanceMm > minClearanceMm) return false;
+    const probe = vec3.scaleAndAdd([], scope.position, getViewDirection(scope), distanceMm);
+    return computeWallDistance(probe, scope.nodeId, lesion?.spheres) < minClearanceMm;
+  });
 }
 
 function planRouteStep(scope, targetNodeId, lesion) {
@@ -64,11 +68,13 @@ function planRouteStep(scope, targetNodeId, lesion) {
 
   const steering = computeRouteSteering(scope, routeLocation, targetNodeId, lesion);
   const maxErrorDeg = scope.heldMotion === 'advance' ? STOP_ERROR_DEG : START_ERROR_DEG;
-  if (steering.errorDeg > maxErrorDeg) {
-    return createPlan(nextNodeId, steering, { isAligned: false });
+  if (steering.errorDeg <= maxErrorDeg && !isWallAhead(scope, lesion)) {
+    return createPlan(nextNodeId, steering, { motion: 'advance' });
   }
-  if (isWallAhead(scope, lesion)) return planWithdrawal(scope, nextNodeId);
-  return createPlan(nextNodeId, steering, { motion: 'advance' });
+  const correctionDeg = Math.hypot(steering.rotationDeltaDeg, steering.angulationDeltaDeg);
+  return correctionDeg >= MIN_CORRECTION_DEG
+    ? createPlan(nextNodeId, steering, { isAligned: false })
+    : planWithdrawal(scope, nextNodeId);
 }
 
 /**

@@ -11,6 +11,8 @@ import { getRollInside } from './workingRoll';
 
 /** How far from the image centre a rim may reach; the image edge is at 1. */
 const MAX_RIM_RADIUS = 0.85;
+/** From nearer the branch point than this, the spur spans the image and the lumen round it is lost. */
+const MIN_DISTANCE_MM = 3.5;
 const SEARCH_STEP_MM = 1;
 const MAX_SEARCH_DISTANCE_MM = 30;
 const CENTERING_ITERATION_COUNT = 2;
@@ -48,7 +50,11 @@ function centerPoints(scope, points) {
 export function createBranchPointScope(nodeId, options) {
   const { children, endDepthMm } = getNode(nodeId);
   const rimPoints = children.flatMap(({ opening }) => opening.rim);
-  for (let distanceMm = 0; distanceMm <= MAX_SEARCH_DISTANCE_MM; distanceMm += SEARCH_STEP_MM) {
+  for (
+    let distanceMm = MIN_DISTANCE_MM;
+    distanceMm <= MAX_SEARCH_DISTANCE_MM;
+    distanceMm += SEARCH_STEP_MM
+  ) {
     const scope = createScopeAt(nodeId, endDepthMm - distanceMm, options);
     centerPoints(scope, rimPoints);
     if (projectPoints(scope, rimPoints).every(({ x, y }) => Math.hypot(x, y) <= MAX_RIM_RADIUS)) {
