@@ -6,13 +6,15 @@ import { useProcedure } from '../../store/StoreProvider';
 import useAnatomyNames from '../diagram/useAnatomyNames';
 import AppText from '../ui/AppText';
 import useAnnouncement from './useAnnouncement';
+import useStatusStyle from './useStatusStyle';
 
 function selectSentence({ instruction: { stepNumber, stepCount, key, params } }) {
   return { stepNumber, stepCount, key, nodeId: params.nodeId, zone: params.zone };
 }
 
-export default function GuideText({ variant }) {
+export default function GuideText() {
   const { t } = useTranslation();
+  const { isStacked, messageProps } = useStatusStyle();
   const { getLabel, getZoneName } = useAnatomyNames();
   const { stepNumber, stepCount, key, nodeId, zone } = useProcedure(useShallow(selectSentence));
   const sentence = t(key, {
@@ -22,9 +24,10 @@ export default function GuideText({ variant }) {
   useAnnouncement(sentence);
 
   return (
-    <AppText testID="guide-instruction" variant={variant} color={scopeColors.primaryText}>
-      <AppText variant={variant} isSecondary>
-        {`${t('procedure.guideStep', { stepNumber, stepCount })} · `}
+    <AppText testID="guide-instruction" {...messageProps} color={scopeColors.primaryText}>
+      <AppText variant={messageProps.variant} isSecondary>
+        {t('procedure.guideStep', { stepNumber, stepCount })}
+        {isStacked ? '\n' : ' · '}
       </AppText>
       {sentence}
     </AppText>

@@ -2,11 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SEGMENT_TOTAL } from '../../airway/tree';
-import { spacing } from '../../constants/theme';
+import { spacing, typography } from '../../constants/theme';
 import { useProcedure } from '../../store/StoreProvider';
 import useAnatomyNames from '../diagram/useAnatomyNames';
+import { estimateTextWidth } from '../scope/textWidth';
 import AppText from '../ui/AppText';
 import Pill from '../ui/Pill';
+import useStatusStyle from './useStatusStyle';
+
+const PILLS_WIDTH = 130;
+/** Two lines hold less than twice the width, because they break between words. */
+const STACKED_WRAP_CAPACITY = 1.5;
 
 const STATE_TONES = {
   pre_sedation: 'neutral',
@@ -17,27 +23,33 @@ const STATE_TONES = {
 };
 
 /** The scope's location, the count of visited segments and the session state. */
-export default function LocationHeading({ variant, isStacked }) {
+export default function LocationHeading() {
   const { t } = useTranslation();
+  const { isStacked, headingVariant, width } = useStatusStyle();
   const { getLabel } = useAnatomyNames();
   const knownNodeId = useProcedure(({ readouts }) => readouts.isNodeNameKnown && readouts.nodeId);
   const visitedCount = useProcedure(({ readouts }) => readouts.visitedSegmentCount);
   const sessionState = useProcedure(({ readouts }) => readouts.state);
+  const name = knownNodeId ? getLabel(knownNodeId) : t('procedure.location.unconfirmed');
+  const nameWidth = estimateTextWidth(name, typography[headingVariant].fontSize);
+  const isNameTooWide =
+    nameWidth > (isStacked ? width * STACKED_WRAP_CAPACITY : width - PILLS_WIDTH);
 
   return (
     <View style={isStacked ? styles.stack : styles.row}>
       <AppText
         testID="current-node"
         accessibilityRole="header"
-        variant={variant}
+        variant={isNameTooWide ? 'captionBold' : headingVariant}
+        allowFontScaling={false}
         isSecondary={!knownNodeId}
         numberOfLines={isStacked ? 2 : 1}
         adjustsFontSizeToFit
         style={!isStacked && styles.name}
       >
-        {knownNodeId ? getLabel(knownNodeId) : t('procedure.location.unconfirmed')}
+        {name}
       </AppText>
-      <View style={styles.row}>
+      <View style={[styles.row, isStacked && styles.wrapping]}>
         <Pill
           testID="visited-count"
           accessible
@@ -62,7 +74,8 @@ export default function LocationHeading({ variant, isStacked }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  wrapping: { flexWrap: 'wrap' },
   stack: { gap: spacing.xs },
   name: { flex: 1 },
-  pill: { flexShrink: 1 },
+  pill: { paddingHorizontal: 6 },
 });

@@ -5,17 +5,35 @@ import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import useAnnouncement from './useAnnouncement';
 
-/** A caption over the endoscopic view. `isDense` suits a view narrower than a phone. */
-export default function NoticeCard({ title, detail, icon, tone, isDense, testID }) {
+const SIZES = [
+  { minViewSize: 500, iconSize: 22, title: 'label', detail: 'caption', padding: spacing.sm },
+  { minViewSize: 340, iconSize: 16, title: 'captionBold', detail: 'micro', padding: spacing.xs },
+  { minViewSize: 0, iconSize: 14, title: 'microBold', detail: 'micro', padding: spacing.xs },
+];
+
+/** A caption over an endoscopic view of `viewSize` points. */
+export default function NoticeCard({ title, detail, icon, tone, viewSize, testID }) {
   useAnnouncement(detail ? `${title}\n${detail}` : title);
+  const size = SIZES.find(({ minViewSize }) => viewSize >= minViewSize);
   const color = tones[tone].onDark;
   return (
-    <View accessible testID={testID} style={[styles.card, { borderColor: color }]}>
-      <Icon name={icon} size={isDense ? 14 : 18} color={color} />
+    <View
+      accessible
+      testID={testID}
+      style={[
+        styles.card,
+        {
+          borderColor: color,
+          paddingVertical: size.padding,
+          paddingHorizontal: size.padding + spacing.xs,
+        },
+      ]}
+    >
+      <Icon name={icon} size={size.iconSize} color={color} />
       <View style={styles.texts}>
-        <AppText variant={isDense ? 'microBold' : 'captionBold'}>{title}</AppText>
+        <AppText variant={size.title}>{title}</AppText>
         {detail ? (
-          <AppText variant="micro" color={tones.neutral.onDark}>
+          <AppText variant={size.detail} color={tones.neutral.onDark}>
             {detail}
           </AppText>
         ) : null}
@@ -29,9 +47,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    gap: 6,
     borderRadius: radii.sm,
     borderWidth: 1,
     backgroundColor: scopeColors.surfaceMuted,

@@ -8,8 +8,6 @@ import useAnatomyNames from '../diagram/useAnatomyNames';
 import NoticeCard from './NoticeCard';
 import useCaseBrief from './useCaseBrief';
 
-const DENSE_VIEW_SIZE = 300;
-
 /** Shows the recent notices along the bottom of the view, under the oversedation alert. */
 function NoticeStack({ viewSize }) {
   const { t } = useTranslation();
@@ -21,7 +19,7 @@ function NoticeStack({ viewSize }) {
     ({ session, readouts }) => session.isGuided && !readouts.isInsertionStarted,
   );
   const caseBrief = useCaseBrief();
-  const isDense = viewSize < DENSE_VIEW_SIZE;
+  const visibleNotices = isOversedated ? notices.slice(-1) : notices;
 
   function translateNotice(key, { zone, zones, ...params } = {}) {
     return t(`procedure.notices.${key}`, {
@@ -40,7 +38,7 @@ function NoticeStack({ viewSize }) {
           detail={t('procedure.oversedation.advice')}
           icon="warning"
           tone="danger"
-          isDense={isDense}
+          viewSize={viewSize}
         />
       )}
       {isBriefDue && !isOversedated && notices.length === 0 && (
@@ -49,10 +47,10 @@ function NoticeStack({ viewSize }) {
           title={caseBrief}
           icon="document-text"
           tone="neutral"
-          isDense={isDense}
+          viewSize={viewSize}
         />
       )}
-      {notices.map(({ topic, key, params, hasDetail, icon, tone }) => (
+      {visibleNotices.map(({ topic, key, params, hasDetail, icon, tone }) => (
         <NoticeCard
           key={topic}
           testID="notice"
@@ -60,7 +58,7 @@ function NoticeStack({ viewSize }) {
           detail={hasDetail && translateNotice(`${key}Detail`, params)}
           icon={icon}
           tone={tone}
-          isDense={isDense}
+          viewSize={viewSize}
         />
       ))}
     </View>
@@ -72,9 +70,9 @@ export default memo(NoticeStack);
 const styles = StyleSheet.create({
   stack: {
     position: 'absolute',
-    left: spacing.xs,
-    right: spacing.xs,
-    bottom: spacing.xs,
+    left: 0,
+    right: 0,
+    bottom: 0,
     alignItems: 'center',
     gap: spacing.xs,
     pointerEvents: 'none',

@@ -24,6 +24,7 @@ export default function PauseDialog({ onResume, onSelect }) {
   const { isShort } = useLayout();
   const caseBrief = useCaseBrief();
   const difficulty = useProcedure((state) => state.session.case.difficulty);
+  const briefTitle = `${t('procedure.brief.title')} · ${t(`common.difficulty.${difficulty}`)}`;
 
   return (
     <Dialog
@@ -43,8 +44,8 @@ export default function PauseDialog({ onResume, onSelect }) {
       <InfoRow
         icon="document-text"
         tone="info"
-        label={`${t('procedure.brief.title')} · ${t(`common.difficulty.${difficulty}`)}`}
-        description={caseBrief}
+        label={isShort ? caseBrief : briefTitle}
+        description={!isShort && caseBrief}
       />
       <View style={styles.menu}>
         {MENU_ITEMS.map(({ key, icon }) => (

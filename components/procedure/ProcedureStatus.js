@@ -9,12 +9,13 @@ import LocationHeading from './LocationHeading';
 import useCaseBrief from './useCaseBrief';
 import useStatusStyle from './useStatusStyle';
 
-function BriefText({ variant }) {
+function BriefText() {
   const { t } = useTranslation();
+  const { messageProps } = useStatusStyle();
   const caseBrief = useCaseBrief();
   const isBiopsied = useProcedure((state) => state.readouts.state === 'biopsied');
   return (
-    <AppText testID="case-brief" variant={variant} isSecondary>
+    <AppText testID="case-brief" {...messageProps} isSecondary>
       {isBiopsied ? t('procedure.brief.afterBiopsy') : caseBrief}
     </AppText>
   );
@@ -22,14 +23,11 @@ function BriefText({ variant }) {
 
 /** The location, above the guide's instruction or, in an unguided case, the case brief. */
 export default function ProcedureStatus() {
-  const { isStacked, headingVariant, messageVariant } = useStatusStyle();
   const isGuided = useProcedure((state) => state.session.isGuided);
-  const Message = isGuided ? GuideText : BriefText;
-
   return (
     <View style={styles.status}>
-      <LocationHeading variant={headingVariant} isStacked={isStacked} />
-      <Message variant={messageVariant} />
+      <LocationHeading />
+      {isGuided ? <GuideText /> : <BriefText />}
     </View>
   );
 }

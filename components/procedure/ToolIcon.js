@@ -31,15 +31,16 @@ const DRAWINGS = {
     </G>
   ),
   forceps: (
-    <G transform="rotate(45 12 12)">
+    <>
       <Path
-        d="M12 10 5.6 1.6C2.6 5.6 5.4 10.8 12 10zM12 10l6.4-8.4c3 4 0.2 9.2-6.4 8.4z"
+        d="M12.5 11.5 21 4.5C16.5 0.5 10 5 12.5 11.5zM12.5 12.5l8.5 7c-4.5 4-11-0.5-8.5-7z"
         fill="currentColor"
         fillOpacity={FILL_OPACITY}
       />
-      <Path d="M10 11.5V25M14 11.5V25M10 16h4M10 19h4M10 22h4M10 25h4" strokeWidth={1.4} />
-      <Circle cx={12} cy={11} r={1.9} fill="currentColor" stroke="none" />
-    </G>
+      <Path d="M11 9.8H1M11 14.2H1M8 9.8v4.4M5 9.8v4.4M2 9.8v4.4" strokeWidth={1.4} />
+      <Path d="M13 12h5" strokeWidth={1.2} />
+      <Circle cx={12} cy={12} r={2} fill="currentColor" stroke="none" />
+    </>
   ),
   suction: (
     <>

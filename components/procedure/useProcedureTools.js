@@ -6,7 +6,7 @@ import useAnatomyNames from '../diagram/useAnatomyNames';
 import useLayout from '../ui/useLayout';
 import ToolIcon from './ToolIcon';
 
-const ICON_SIZES = { phone: 20, tablet: 28 };
+const ICON_SIZES = { phone: 18, tablet: 20 };
 
 /** Returns the descriptors of the tool rail for `ScopeLayout`. */
 export default function useProcedureTools({ onEndExamPress }) {

@@ -2,15 +2,26 @@ import useScopeLayout from '../scope/useScopeLayout';
 
 const STACKED_MAX_WIDTH = 280;
 const NARROW_MAX_WIDTH = 140;
+const WIDE_LINE_COUNT = 2;
+const STACKED_LINE_COUNT = 7;
 
-/** Returns the arrangement and text variants that fit the status slot of `ScopeLayout`. */
+/** Returns the arrangement and the text props that fit the status slot of `ScopeLayout`. */
 export default function useStatusStyle() {
-  const { isTablet, isCompact, status } = useScopeLayout();
+  const { isTablet, isCompact, isLandscape, status } = useScopeLayout();
   const isStacked = status.width < STACKED_MAX_WIDTH;
-  if (isTablet) return { isStacked, headingVariant: 'title', messageVariant: 'body' };
+  const phoneHeadingVariant = isCompact || isStacked ? 'label' : 'heading';
+  const tabletHeadingVariant = isLandscape ? 'heading' : 'title';
+  const phoneMessageVariant = status.width < NARROW_MAX_WIDTH ? 'micro' : 'caption';
   return {
+    width: status.width,
     isStacked,
-    headingVariant: isCompact || isStacked ? 'label' : 'heading',
-    messageVariant: status.width < NARROW_MAX_WIDTH ? 'micro' : 'caption',
+    headingVariant: isTablet ? tabletHeadingVariant : phoneHeadingVariant,
+    // The slot has a fixed height, so enlarged system text shrinks again when it would overflow.
+    messageProps: {
+      variant: isTablet ? 'body' : phoneMessageVariant,
+      numberOfLines: isLandscape ? STACKED_LINE_COUNT : WIDE_LINE_COUNT,
+      adjustsFontSizeToFit: true,
+      style: { flexShrink: 1 },
+    },
   };
 }

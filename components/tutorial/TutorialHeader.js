@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
+import Highlight from '../scope/controls/Highlight';
 import Button from '../ui/Button';
 import LabelBlock from '../ui/LabelBlock';
 
@@ -15,13 +16,16 @@ export default function TutorialHeader({ isFinished, isReplay, onClose }) {
         label={t('procedure.tutorial.title')}
         description={t('procedure.tutorial.subtitle')}
       />
-      <Button
-        isCompact
-        testID="close-tutorial-button"
-        variant={isFinished ? 'primary' : 'secondary'}
-        label={t(isFinished ? finishKey : 'common.skip')}
-        onPress={onClose}
-      />
+      <View>
+        <Button
+          isCompact
+          testID="close-tutorial-button"
+          variant={isFinished ? 'primary' : 'secondary'}
+          label={t(isFinished ? finishKey : 'common.skip')}
+          onPress={onClose}
+        />
+        {isFinished && <Highlight borderRadius={radii.sm} controlTestID="close-tutorial-button" />}
+      </View>
     </View>
   );
 }

@@ -14,14 +14,14 @@ function getDotColor(index, stepIndex) {
 
 export default function TutorialStatus({ stepIndex }) {
   const { t } = useTranslation();
-  const { isStacked, headingVariant, messageVariant } = useStatusStyle();
+  const { isStacked, headingVariant, messageProps } = useStatusStyle();
   const { key } = TUTORIAL_STEPS[stepIndex];
   const title = t(`procedure.tutorial.steps.${key}.title`);
   const instruction = t(`procedure.tutorial.steps.${key}.instruction`);
   useAnnouncement(`${title}\n${instruction}`);
 
   return (
-    <View style={styles.status}>
+    <View style={[styles.status, isStacked && styles.inset]}>
       <View style={isStacked ? styles.stack : styles.row}>
         <AppText testID="tutorial-step" accessibilityRole="header" variant={headingVariant}>
           {title}
@@ -42,7 +42,7 @@ export default function TutorialStatus({ stepIndex }) {
           ))}
         </View>
       </View>
-      <AppText variant={messageVariant} color={scopeColors.primaryText}>
+      <AppText {...messageProps} color={scopeColors.primaryText}>
         {instruction}
       </AppText>
     </View>
@@ -51,6 +51,7 @@ export default function TutorialStatus({ stepIndex }) {
 
 const styles = StyleSheet.create({
   status: { flex: 1, gap: spacing.xs },
+  inset: { paddingTop: spacing.sm, paddingLeft: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   stack: { flexDirection: 'column-reverse', gap: spacing.sm },
   dots: { flexDirection: 'row', gap: spacing.xs },
