@@ -14,7 +14,7 @@ export const GLOTTIS = { apexMm: 11.5, baseMm: -7.5, halfWidthMm: 6 };
 
 /** Surface points as [right, anterior, caudal]; `toAirwayPoint` in larynxFrame.js converts them. */
 export const LARYNX_LANDMARKS = {
-  epiglottis: [0, 11.4, -16.8],
+  epiglottis: [0, 11.4, -17.8],
   vocalCord: [4.8, 1, -1.5],
   arytenoid: [-6, -9, -10.6],
 };
@@ -31,6 +31,7 @@ function createFold(start, startRadiusMm, end, endRadiusMm) {
 const FALSE_CORD = createFold([3.6, 12.8, -4.7], 2.6, [11.6, -4, -4], 3.1);
 const ARYTENOID = createFold([5.8, -10.2, -6.4], 3.7, [8.2, -7.6, -0.5], 4.2);
 const CUNEIFORM = createFold([8, -8.4, -6.6], 3.1, [10.8, -4.2, -7.6], 2.6);
+const PHARYNGOEPIGLOTTIC_FOLD = createFold([9.5, 8.5, -8], 2.2, [24, 13, -11], 5.5);
 const TUBERCLE = createFold([0, 15, -10.5], 2.8, [0, 14.8, -6.5], 3.2);
 
 const measureSolid = (fold, lateral, anterior, caudal) =>
@@ -45,10 +46,12 @@ function measureEllipse(x, y, radiusX, radiusY) {
 function measurePharynx(lateral, anterior, caudal) {
   const narrowing = smoothstep(-22, 4, caudal);
   const wall = measureEllipse(lateral, anterior - 3, lerp(25, 21.5, narrowing), 24);
-  const posteriorWall = anterior + 17.5 - 2.5 * narrowing - 0.004 * lateral * lateral;
-  const floor = (lerp(3, -11, smoothstep(0, 20, anterior)) - caudal) * 0.8;
+  const posteriorWall = anterior + 17 - 2.6 * narrowing - 0.007 * lateral * lateral;
+  const sinus = smoothstep(12, 0, Math.hypot(lateral - 16, 0.8 * (anterior + 2)));
+  const floor = (lerp(-2, -11, smoothstep(2, 20, anterior)) + 9 * sinus - caudal) * 0.7;
   const roof = caudal + 52;
-  return smoothMin(smoothMin(wall, posteriorWall, 7), Math.min(floor, roof), 5);
+  const fold = measureSolid(PHARYNGOEPIGLOTTIC_FOLD, lateral, anterior, Math.min(caudal, -8));
+  return smoothMin(smoothMin(wall, posteriorWall, 7), Math.min(smoothMin(floor, fold, 6), roof), 5);
 }
 
 /** The lumen from the laryngeal inlet to the first tracheal ring. */
@@ -69,7 +72,7 @@ function measureInnerTube(lateral, anterior, caudal) {
 function measureOutsideOfLarynx(lateral, anterior, caudal, innerTubeMm) {
   const wallThickness = lerp(2.1, 7, smoothstep(-13, 3, caudal));
   const notch = 1.6 * smoothstep(5, 0, lateral) * smoothstep(-4, -8, anterior);
-  const rim = -6.4 - 0.24 * (anterior + 9) - 5.6 * smoothstep(2, 10, anterior) + notch;
+  const rim = -6.4 - 0.24 * (anterior + 9) - 6.6 * smoothstep(2, 11, anterior) + notch;
   return smoothMax(-innerTubeMm - wallThickness, (rim - caudal) * 0.75, 2.6);
 }
 

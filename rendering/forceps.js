@@ -5,7 +5,7 @@ import { createMaterial, createMesh } from './meshFactory';
 import { FORCEPS_FRAGMENT_SHADER, FORCEPS_VERTEX_SHADER } from './shaders/forceps';
 
 // The working channel's mouth in camera coordinates: beside the lens, at half past four.
-const CHANNEL_POSITION = new Vector3(1.7, -1.5, 0.4);
+const CHANNEL_POSITION = new Vector3(2.3, -2, 0.4);
 const INSTRUMENT_AXIS = new Vector3(0, 1, 0);
 const JAW_LENGTH_MM = 1.9;
 const JAW_OPEN_ANGLE = toRadians(48);

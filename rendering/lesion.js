@@ -1,16 +1,17 @@
 import { vec3 } from 'gl-matrix';
 import { SphereGeometry } from 'three';
 
+import { sampleRoute } from '../airway/centerline';
 import { getNode } from '../airway/tree';
 import { createMaterial, createMesh, createUniforms } from './meshFactory';
 import { LESION_FRAGMENT_SHADER, LESION_VERTEX_SHADER, MAX_SPHERE_COUNT } from './shaders/lesion';
 
-const BLEED_SPREAD_RADII = 0.8;
+const BLEED_SPREAD_RADII = 0.6;
 
 const APPEARANCES = {
-  polypoid: { lesionColor: [0.86, 0.25, 0.22], mottling: 0.75, lobulation: 0.035 },
-  nodular: { lesionColor: [0.93, 0.43, 0.33], mottling: 0.85, lobulation: 0.11 },
-  pale: { lesionColor: [1.0, 0.8, 0.56], mottling: 0.55, lobulation: 0.08 },
+  polypoid: { lesionColor: [0.9, 0.3, 0.24], mottling: 0.95, lobulation: 0.035 },
+  nodular: { lesionColor: [0.95, 0.42, 0.29], mottling: 0.85, lobulation: 0.09 },
+  pale: { lesionColor: [1.05, 0.76, 0.52], mottling: 0.7, lobulation: 0.08 },
 };
 
 /** The mass, and the uniforms through which it reddens and bleeds onto the wall. */
@@ -20,6 +21,7 @@ export function createLesion(sharedUniforms) {
     ...createUniforms({
       spheres: new Float32Array(4 * MAX_SPHERE_COUNT),
       lesionNormal: [0, 0, 1],
+      lesionAirway: [1, 0, 0, 1],
       ...APPEARANCES.polypoid,
     }),
   };
@@ -27,6 +29,7 @@ export function createLesion(sharedUniforms) {
     uniforms,
     vertexShader: LESION_VERTEX_SHADER,
     fragmentShader: LESION_FRAGMENT_SHADER,
+    transparent: true,
   });
   const object = createMesh(new SphereGeometry(1, 52, 36), material);
   let currentLesion = null;
@@ -39,6 +42,8 @@ export function createLesion(sharedUniforms) {
       .fill(0)
       .set(lesion.spheres.flatMap(({ center, radiusMm }) => [...center, radiusMm]));
     uniforms.lesionNormal.value = lesion.normal;
+    const { tangent, radiusMm: lumenRadiusMm } = sampleRoute(lesion.nodeId, lesion.depthMm);
+    uniforms.lesionAirway.value = [...tangent, lumenRadiusMm];
     Object.entries(APPEARANCES[lesion.form]).forEach(([name, value]) => {
       uniforms[name].value = value;
     });

@@ -31,9 +31,9 @@ in vec3 vAxis;
 out vec4 fragmentColor;
 
 const float COIL_START_MM = -1.5;
-const float COIL_PITCH_MM = 0.3;
-const vec3 STEEL_COLOR = vec3(0.30, 0.31, 0.33);
-const vec3 MIRRORED_MUCOSA = vec3(0.42, 0.17, 0.11);
+const float COIL_PITCH_MM = 0.17;
+const vec3 STEEL_COLOR = vec3(0.13, 0.115, 0.11);
+const vec3 MIRRORED_MUCOSA = vec3(0.36, 0.14, 0.09);
 
 void main() {
   float coil = step(vPosition.w, COIL_START_MM);
@@ -44,7 +44,7 @@ void main() {
   float bands = 0.5 + 0.5 * sin(9.0 * dot(reflect(light.direction, normal), vAxis));
   vec3 color = STEEL_COLOR * facing * (0.35 + facing) + MIRRORED_MUCOSA * (1.0 - facing) * (0.15 + 0.6 * bands);
   color *= 1.0 - 0.75 * coil * smoothstep(0.3, -1.0, cos(phase));
-  color += HIGHLIGHT_COLOR * 1.8 * pow(facing, 26.0);
+  color += HIGHLIGHT_COLOR * 1.7 * pow(facing, 70.0);
   fragmentColor = encodeColor(color * min(light.color, 1.3));
 }
 `;

@@ -92,7 +92,7 @@ vec3 getBubbles() {
     float radius = length(offset);
     float inside = presence * smoothstep(1.05, 0.9, radius);
     float rim = smoothstep(0.6, 0.98, radius) * (0.04 + 0.1 * dot(offset, vec2(-0.6, 0.8)));
-    float glint = 0.55 * smoothstep(0.26, 0.04, distance(offset, vec2(-0.34, 0.42)));
+    float glint = 0.42 * smoothstep(0.2, 0.03, distance(offset, vec2(-0.34, 0.42)));
     sum += inside * vec3(offset * 0.07 * radius, rim + glint);
   }
   return sum;
@@ -106,10 +106,10 @@ vec3 sampleSoiledLens(float grain) {
   vec3 color = sampleBlurred(toScene(vImage + refraction), 0.002 + 0.011 * thickness + 0.04 * contact, TURN * grain);
   color = mix(color, vec3(0.86, 0.72, 0.64), 0.13 * thickness) + bubbles.z;
 
-  float smear = smoothstep(0.0, 0.75, blood * (0.55 + 0.42 * dot(vImage, vec2(0.6, -0.8)) + 1.3 * (film.g - 0.5)));
-  color *= mix(vec3(1.0), vec3(0.9, 0.3, 0.26), smear);
-  vec3 redOut = vec3(0.92, 0.27, 0.19) * (0.62 + 0.45 * color.r + 0.25 * (film.g - 0.5));
-  return mix(color, redOut, 0.8 * contact);
+  float smear = blood * smoothstep(0.15, 0.95, dot(vImage, vec2(0.6, -0.8)) + 1.6 * (film.g - 0.5));
+  color *= mix(vec3(1.0), vec3(0.93, 0.55, 0.55), smear + 0.12 * blood);
+  vec3 redOut = vec3(0.86, 0.24, 0.19) * (0.62 + 0.5 * color.r + 0.5 * (film.g - 0.5) - 0.26 * dot(vImage, vImage));
+  return mix(color, redOut, 0.76 * contact);
 }
 
 void main() {

@@ -11,12 +11,15 @@ uniform mat4 projectionMatrix;
 uniform mat4 viewMatrix;
 uniform vec4 spheres[${MAX_SPHERE_COUNT}];
 uniform float lobulation;
+uniform vec4 lesionBase;
+uniform vec3 lesionNormal;
 
 in vec3 position;
 out vec3 vPosition;
 out vec4 vNormal; // w: 0 on a lobule, 1 in a cleft
 
-const float UNION_SHARPNESS = 26.0;
+const float UNION_SHARPNESS = 18.0;
+const float SKIRT_WIDTH = 0.75;
 const float NORMAL_STEP = 0.03;
 
 // 0 on a lobule and 1 in the clefts between lobules.
@@ -37,7 +40,13 @@ vec3 getSurfacePoint(vec3 direction) {
     if (sphere.w > 0.0) sum += exp(UNION_SHARPNESS * (reach - 1.0));
   }
   float radius = 1.0 + log(sum) / UNION_SHARPNESS - lobulation * getCleft(direction);
-  return spheres[0].xyz + direction * radius * spheres[0].w;
+  vec3 point = spheres[0].xyz + direction * radius * spheres[0].w;
+
+  // Near the wall the mass spreads into a skirt, so that it grows from the mucosa.
+  float height = dot(point - lesionBase.xyz, lesionNormal) / spheres[0].w;
+  vec3 outward = direction - lesionNormal * dot(direction, lesionNormal);
+  float skirt = 1.0 - smoothstep(-0.35, 0.75, height);
+  return point + outward * SKIRT_WIDTH * spheres[0].w * skirt * skirt;
 }
 
 void main() {
@@ -58,6 +67,8 @@ ${LIGHTING}
 ${TISSUE}
 uniform vec4 lesionBase;
 uniform vec3 lesionNormal;
+// xyz: the direction of the bronchus, w: its radius.
+uniform vec4 lesionAirway;
 uniform vec3 lesionColor;
 uniform float mottling;
 
@@ -71,18 +82,23 @@ void main() {
   vec4 coarse = sampleDetail(vPosition / 11.0, weights);
   vec4 fine = sampleDetail(vPosition.zxy / 5.0, weights.zxy);
 
-  float height = dot(vPosition - lesionBase.xyz, lesionNormal) / lesionBase.w;
-  float base = 1.0 - smoothstep(0.05, 0.55, height + 0.5 * (coarse.g - 0.5));
-  float spots = smoothstep(0.5, 0.68, 0.6 * fine.g + 0.4 * coarse.b);
+  vec3 offset = vPosition - lesionBase.xyz - lesionNormal * lesionAirway.w;
+  vec3 inward = lesionAirway.xyz * dot(offset, lesionAirway.xyz) - offset;
+  float height = (lesionAirway.w - length(inward)) / lesionBase.w;
+  float base = 1.0 - smoothstep(0.05, 0.45, height + 0.5 * (coarse.g - 0.5));
+  float spots = smoothstep(0.48, 0.62, 0.6 * fine.g + 0.4 * coarse.b);
   vec3 albedo = lesionColor * (0.72 + 0.56 * coarse.g);
-  albedo = mix(albedo, INFLAMED_COLOR, clamp(mottling * (spots + 0.5 * vNormal.w) + 0.7 * base, 0.0, 0.9));
+  albedo = mix(albedo, INFLAMED_COLOR, clamp(mottling * (spots + 0.5 * vNormal.w) + 0.9 * base, 0.0, 0.92));
   albedo = mix(albedo, VESSEL_COLOR, clamp(mottling * (coarse.r + 0.7 * fine.r), 0.0, 0.8));
+  // The mass is nearer the light than the wall that sets the exposure, and its rim is in shade.
+  albedo *= 0.72 * (1.0 - vec3(0.25, 0.45, 0.45) * vNormal.w);
   albedo = mix(albedo, BLOOD_COLOR, 0.94 * getBloodCover(vPosition, coarse.g));
 
   vec3 unevenness = vec3(coarse.ba, fine.b) - 0.5;
-  normal = normalize(normal + 0.3 * unevenness);
+  normal = normalize(mix(normal, normalize(inward), 0.5 * base) + 0.3 * unevenness);
   Light light = getLight(vPosition);
-  vec3 filmNormal = normalize(normal + 0.5 * unevenness + 0.3 * (fine.abg - 0.5));
-  fragmentColor = encodeColor(shadeTissue(albedo, normal, light) + shadeFilm(filmNormal, 0.9, light));
+  vec3 filmNormal = normalize(normal + 0.7 * unevenness + 0.6 * (fine.abg - 0.5));
+  fragmentColor = encodeColor(shadeTissue(albedo, normal, light) + shadeFilm(filmNormal, 0.55, light));
+  fragmentColor.a = smoothstep(0.0, 0.16, height + 0.12 * (fine.g - 0.5));
 }
 `;

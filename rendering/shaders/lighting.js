@@ -35,7 +35,7 @@ vec3 shadeTissue(vec3 albedo, vec3 normal, Light light) {
 // A broad sheen, and the small, sharp reflections of the light guide in the film of mucus.
 vec3 shadeFilm(vec3 filmNormal, float wetness, Light light) {
   float deviation = 1.0 - max(dot(filmNormal, light.direction), 0.0);
-  float sheen = 0.085 * exp2(-13.0 * deviation);
+  float sheen = 0.065 * exp2(-13.0 * deviation);
   float glint = 0.22 * exp2(-70.0 * deviation) + 5.0 * exp2(-520.0 * deviation);
   return HIGHLIGHT_COLOR * light.color * (sheen + wetness * glint);
 }

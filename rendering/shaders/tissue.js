@@ -22,7 +22,7 @@ vec4 sampleDetail(vec3 position, vec3 weights) {
 }
 
 float getBloodCover(vec3 position, float blotch) {
-  float edgeMm = bleed.w * (0.1 + 1.8 * blotch);
+  float edgeMm = bleed.w * (0.4 + 1.2 * blotch);
   return smoothstep(0.0, 0.45, edgeMm - distance(position, bleed.xyz));
 }
 `;

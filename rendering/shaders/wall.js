@@ -47,7 +47,7 @@ void main() {
 
   // The membrane moves most. Spurs and the wall under a lesion keep still.
   float membrane = packedWall.z * smoothstep(0.45, 1.0, packedWall.y) * (1.0 - packedLarynx.x);
-  float compliance = (0.07 + 0.3 * membrane) * (1.0 - smoothstep(0.0, 0.3, packedNormal.w));
+  float compliance = (0.07 + 0.24 * membrane) * (1.0 - smoothstep(0.2, 0.7, packedNormal.w));
   compliance *= smoothstep(lesionBase.w, lesionBase.w + 3.0, distance(position, lesionBase.xyz));
   vec3 motion = packedNormal.xyz * radiusMm * compliance * narrowing
               + larynxRight * packedLarynx.w * ADDUCTION_RANGE_MM * cordClosure;
@@ -128,7 +128,8 @@ vec3 getAlbedo(vec4 coarse, vec4 fine, Relief relief, float spur) {
   albedo = mix(albedo, CORD_COLOR, vLarynx.y * (0.95 - 0.35 * fine.r));
 
   float lesionDistance = distance(vPosition.xyz, lesionBase.xyz) / max(lesionBase.w, 1e-3);
-  return mix(albedo, INFLAMED_COLOR, 0.75 * (1.0 - smoothstep(0.9, 1.3 + 1.4 * fine.g, lesionDistance)));
+  albedo *= mix(0.62, 1.0, smoothstep(0.55, 1.35, lesionDistance));
+  return mix(albedo, INFLAMED_COLOR, 0.55 * (1.0 - smoothstep(0.7, 1.1 + 1.3 * fine.g, lesionDistance)));
 }
 
 void main() {
@@ -152,7 +153,7 @@ void main() {
   albedo *= 1.0 - hollow * vec3(0.42, 0.58, 0.58);
 
   Light light = getLight(position);
-  light.color *= vWall.w;
+  light.color *= vWall.w * mix(SCATTER_TINT, vec3(1.0), max(vWall.w, 1.0 - vLarynx.x));
   vec3 ripple = 0.9 * unevenness + 1.15 * (fine.abg - 0.5);
   vec3 filmNormal = normalize(normal + ripple * (1.0 - 0.5 * vLarynx.x));
   float wetness = smoothstep(0.36, 0.6, mix(fine.g, coarse.g, 0.4) + 0.2 * spur + 0.3 * blood);

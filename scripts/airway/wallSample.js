@@ -90,7 +90,7 @@ function measureOpenness(measure, position, normal) {
     clamp(measure(vec3.scaleAndAdd([], position, normal, distanceMm)) / distanceMm, 0, 1),
   );
   return lerp(
-    0.4,
+    0.5,
     1,
     smoothstep(0.05, 0.85, ratios.reduce((sum, ratio) => sum + ratio) / ratios.length),
   );
@@ -111,7 +111,7 @@ function sampleLarynx(position) {
   const cord =
     smoothstep(0.45, 0.05, measureVocalCord(lateral, anterior, caudal)) *
     smoothstep(edgeMm + 5.4, edgeMm + 2.8, lateral) *
-    smoothstep(-7.5, -2, anterior) *
+    smoothstep(-9, -1, anterior) *
     smoothstep(4.5, 1.5, caudal);
   const epiglottis =
     smoothstep(3, 9, anterior) *
