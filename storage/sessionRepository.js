@@ -68,7 +68,10 @@ export function createSessionRepository(context) {
 
     async loadReplay(id) {
       if (unsavedRecords.has(id)) return unsavedRecords.get(id).replay;
-      return readRecord(keyValueStore, createKey(RECORD_KINDS.replay, id), REPLAY_RECORD_SCHEMA);
+      const key = createKey(RECORD_KINDS.replay, id);
+      const replay = await readRecord(keyValueStore, key, REPLAY_RECORD_SCHEMA);
+      if (!replay) reportUnreadable(key);
+      return replay;
     },
 
     saveAutosave(session) {

@@ -7,9 +7,8 @@ import Card from '../ui/Card';
 import Icon from '../ui/Icon';
 import IconTile from '../ui/IconTile';
 import LabelBlock from '../ui/LabelBlock';
+import { TILE_SIZE } from './ScoreTile';
 import useRunText from './useRunText';
-
-const TILE_SIZE = 48;
 
 function BestRunCard({ summary, onOpen }) {
   const { t } = useTranslation();

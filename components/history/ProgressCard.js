@@ -18,7 +18,6 @@ export default function ProgressCard({ summaries }) {
   const [metricName, setMetricName] = useState('score');
   const [range, setRange] = useState('latest');
   const scoredRuns = useMemo(() => listScoredRuns(summaries), [summaries]);
-  const cohort = useMemo(() => selectCohort(scoredRuns), [scoredRuns]);
 
   if (scoredRuns.length === 0) {
     return (
@@ -33,7 +32,9 @@ export default function ProgressCard({ summaries }) {
 
   const hasRanges = scoredRuns.length > MAX_POINT_COUNT;
   const isOverview = hasRanges && range === 'all';
-  const plottedRuns = isOverview ? cohort.runs : scoredRuns.slice(-MAX_POINT_COUNT);
+  const runsInRange = isOverview ? scoredRuns : scoredRuns.slice(-MAX_POINT_COUNT);
+  const cohort = selectCohort(runsInRange);
+  const plottedRuns = isOverview ? cohort.runs : runsInRange;
   const isAveraged = plottedRuns.length > MAX_POINT_COUNT;
   const getMetricLabel = (name) => t(`history.chart.metrics.${name}`);
 

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { lightColors, radii, spacing, tones } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { isCompleted } from '../../store/historySelectors';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
-import Icon from '../ui/Icon';
 import Pill from '../ui/Pill';
+import ScoreTile from './ScoreTile';
 import useRunText from './useRunText';
 
-const TILE_SIZE = 48;
-const BADGE_SIZE = 20;
+const MIN_TWO_LINE_WIDTH = 350;
 const STATUS_TONES = { completed: 'success', incomplete: 'warning', abandoned: 'neutral' };
 
 function getStatus(summary) {
@@ -18,31 +17,12 @@ function getStatus(summary) {
   return summary.isFullExam ? 'completed' : 'incomplete';
 }
 
-function ScoreTile({ summary, isPersonalBest }) {
-  const fullExamTone = summary.isGuided ? 'violet' : 'primary';
-  const tone = summary.isFullExam ? fullExamTone : 'neutral';
-  return (
-    <View style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
-      {summary.total === null ? (
-        <Icon name="remove" color={tones.neutral.text} />
-      ) : (
-        <AppText variant="heading" tone={tone} maxFontSizeMultiplier={1.3}>
-          {summary.total}
-        </AppText>
-      )}
-      {isPersonalBest && (
-        <View style={styles.badge}>
-          <Icon name="trophy" size={11} color={tones.warning.text} />
-        </View>
-      )}
-    </View>
-  );
-}
-
 /** One run's score, date, status and counters, read out as a single element. */
 export default function RunCard({ summary, isPersonalBest = false, ...cardProps }) {
   const { t } = useTranslation();
   const { date, details } = useRunText(summary);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_TWO_LINE_WIDTH;
   const status = getStatus(summary);
   const labelParts = [
     date,
@@ -53,6 +33,15 @@ export default function RunCard({ summary, isPersonalBest = false, ...cardProps 
     details,
   ];
 
+  const dateText = <AppText variant="label">{date}</AppText>;
+  const detailsText = (
+    <AppText variant="caption" isSecondary style={styles.details}>
+      {details}
+    </AppText>
+  );
+  const statusPill = <Pill label={t(`history.status.${status}`)} tone={STATUS_TONES[status]} />;
+  const guidedPill = summary.isGuided && <Pill label={t('history.status.guided')} tone="violet" />;
+
   return (
     <Card
       accessible
@@ -61,44 +50,33 @@ export default function RunCard({ summary, isPersonalBest = false, ...cardProps 
       {...cardProps}
     >
       <ScoreTile summary={summary} isPersonalBest={isPersonalBest} />
-      <View style={styles.body}>
-        <View style={styles.line}>
-          <AppText variant="label">{date}</AppText>
-          <Pill label={t(`history.status.${status}`)} tone={STATUS_TONES[status]} />
+      {isNarrow ? (
+        <View style={styles.body}>
+          {dateText}
+          {detailsText}
+          <View style={styles.pills}>
+            {statusPill}
+            {guidedPill}
+          </View>
         </View>
-        <View style={styles.line}>
-          <AppText variant="caption" isSecondary style={styles.details}>
-            {details}
-          </AppText>
-          {summary.isGuided && <Pill label={t('history.status.guided')} tone="violet" />}
+      ) : (
+        <View style={styles.body}>
+          <View style={styles.line}>
+            {dateText}
+            {statusPill}
+          </View>
+          <View style={styles.line}>
+            {detailsText}
+            {guidedPill}
+          </View>
         </View>
-      </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.sm,
-  },
-  badge: {
-    position: 'absolute',
-    top: -6,
-    right: -6,
-    width: BADGE_SIZE,
-    height: BADGE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: lightColors.surface,
-    backgroundColor: tones.warning.onDark,
-  },
   body: { flex: 1, gap: 2 },
   line: {
     flexDirection: 'row',
@@ -108,5 +86,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
     rowGap: 2,
   },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: 2 },
   details: { flexShrink: 1 },
 });

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 
@@ -40,14 +39,13 @@ const SERIES = [
 ];
 
 export default function TrendChart({ points, metricName, formatValue, hasMarkers, label }) {
-  const { t } = useTranslation();
   const { isShort, isTablet } = useLayout();
   const [width, setWidth] = useState(0);
   const phoneHeight = isShort ? HEIGHTS.short : HEIGHTS.phone;
   const height = isTablet ? HEIGHTS.tablet : phoneHeight;
   const { divisor, minimumRange } = AXES[metricName];
   const data = points.map(({ runNumber, value }) => ({
-    x: t('history.chart.runNumber', { number: runNumber }),
+    x: `#${runNumber}`,
     y: value / divisor,
   }));
   const radius = Math.min(MAX_MARKER_RADIUS, (width / points.length) * MARKER_WIDTH_FRACTION);

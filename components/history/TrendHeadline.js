@@ -29,8 +29,8 @@ export default function TrendHeadline({ cohort, metricName }) {
   const trend = computeTrend(cohort.runs, metric);
   const hasComparison = cohort.runs.length > 1;
   const isComparable = cohort.name !== 'completed';
-  const comparison = t('history.chart.comparison', {
-    count: trend.windowSize,
+  const comparison = t(`history.chart.comparison.${trend.windowSize > 1 ? 'averaged' : 'single'}`, {
+    windowSize: trend.windowSize,
     runCount: cohort.runs.length,
     cohort: t(`history.chart.cohorts.${cohort.name}`),
     start: metric.formatValue(trend.startValue),

@@ -88,11 +88,13 @@ describe.each(ENVELOPE_FAULTS)('with %s', (_, corrupt) => {
     expect(app.keyValueStore.getEntries()).toEqual(entries);
   });
 
-  test('a replay is unavailable, and its run still opens', async () => {
+  test('a replay is counted, and its run still opens', async () => {
     const entries = createRunEntries([{}]);
     entries['replay:run-1'] = corrupt(entries['replay:run-1']);
-    const history = (await launchStores(entries)).getHistory();
+    const app = await launchStores(entries);
+    const history = app.getHistory();
     expect(await history.loadReplay('run-1')).toBeNull();
+    expect(app.getStatus().unreadableKeys).toEqual(['replay:run-1']);
     expect(await history.loadRun('run-1')).toMatchObject({ id: 'run-1' });
   });
 });
