@@ -1,30 +1,25 @@
-// Upper bounds of Noto Sans JP's advance widths, in em. Other characters are full width.
-const CHARACTER_WIDTHS_EM = {
-  regular: [
-    [/[ ijl.,:]/, 0.29],
-    [/[frt/I()-]/, 0.4],
-    [/[mwMW]/, 0.93],
-    [/[A-Z]/, 0.75],
-    [/[aceksvxyz0-9+]/, 0.57],
-    [/[!-~]/, 0.63],
-  ],
-  bold: [
-    [/[ ijl.,:]/, 0.33],
-    [/[frt/I()-]/, 0.44],
-    [/[mwMW]/, 0.97],
-    [/[A-Z]/, 0.78],
-    [/[aceksvxyz0-9+]/, 0.61],
-    [/[!-~]/, 0.65],
-  ],
-};
+/** Advance widths of Noto Sans JP Bold in em, rounded up. Other characters are full width. */
+const CHARACTER_WIDTHS_EM = [
+  [/ /, 0.24],
+  [/[ijlI.,:]/, 0.34],
+  [/[f/()-]/, 0.4],
+  [/[rt]/, 0.44],
+  [/[csz]/, 0.54],
+  [/[aegvxyFJLY0-9+]/, 0.6],
+  [/[hkouESTVXZ]/, 0.64],
+  [/[bdnpqAC]/, 0.66],
+  [/[BDGKPR]/, 0.72],
+  [/[HNOQU]/, 0.78],
+  [/[wMW]/, 0.92],
+];
 
 /**
- * Returns an upper bound of the width of `text`, in points. Layout that is computed before
- * rendering uses it, because React Native cannot measure text synchronously.
+ * Returns an upper bound of the width of one line of `text`, in points. Layout that is computed
+ * before rendering uses it, because React Native cannot measure text synchronously.
  */
-export function estimateTextWidth(text, fontSize, weight = 'regular') {
+export function estimateTextWidth(text, fontSize) {
   const widthEm = [...text].reduce((sumEm, character) => {
-    const entry = CHARACTER_WIDTHS_EM[weight].find(([pattern]) => pattern.test(character));
+    const entry = CHARACTER_WIDTHS_EM.find(([pattern]) => pattern.test(character));
     return sumEm + (entry ? entry[1] : 1);
   }, 0);
   return Math.ceil(widthEm * fontSize);

@@ -1,3 +1,4 @@
+import { isInsideMask } from '../../simulation/lens';
 import { clamp, toRadians } from '../../utils/math';
 import { computeBoxExtent, doBoxesOverlap, doesBoxOverlapOutline, isBoxInsideMask } from './boxes';
 import { computeExtent } from './outline';
@@ -6,8 +7,8 @@ import { computeExtent } from './outline';
 const RIM_GAP_PT = 7;
 /** The least distance between a label and the tangent of its own opening. */
 const MIN_RIM_CLEARANCE_PT = 3;
-/** The leader starts inside the rim, by this distance or this fraction of the radius. */
-const ANCHOR_INSET = { maxPt: 7, fraction: 0.25 };
+/** By kind of target: where the leader starts, from the centre (0) to the rim (1). */
+const ANCHOR_FRACTIONS = { opening: 0.72, glottis: 0.2, landmark: 0, lesion: 1 };
 /** How quickly the leader's attachment moves from the middle of a label's edge to its corner. */
 const CORNER_GAIN = 2;
 const MASK_MARGIN_PT = 2;
@@ -24,8 +25,9 @@ export const SEARCH_TURNS_RAD = toAlternatingRadians(
   Array.from({ length: 18 }, (_, index) => (index + 1) * 10),
 );
 
-/** Returns the box of `size` just outside `outline` at `angleRad`, with the leader's anchor. */
-function createPlacement(outline, { width, height }, angleRad) {
+/** Returns the box of the label just outside `outline` at `angleRad`, with the leader's anchor. */
+function createPlacement({ item, outline }, angleRad) {
+  const { width, height } = item.size;
   const dx = Math.cos(angleRad);
   const dy = Math.sin(angleRad);
   const extent = computeExtent(outline, dx, dy);
@@ -33,9 +35,9 @@ function createPlacement(outline, { width, height }, angleRad) {
   const rimY = (outline.xy * dx + outline.yy * dy) / extent;
   const offsetX = (clamp(dx * CORNER_GAIN, -1, 1) * width) / 2;
   const offsetY = (clamp(dy * CORNER_GAIN, -1, 1) * height) / 2;
-  const overhang = computeBoxExtent({ width, height }, dx, dy) - (offsetX * dx + offsetY * dy);
+  const overhang = computeBoxExtent(item.size, dx, dy) - (offsetX * dx + offsetY * dy);
   const gap = Math.max(RIM_GAP_PT, overhang + MIN_RIM_CLEARANCE_PT);
-  const anchorScale = 1 - Math.min(ANCHOR_INSET.maxPt / extent, ANCHOR_INSET.fraction);
+  const anchorScale = ANCHOR_FRACTIONS[item.target.kind];
   const x = outline.x + rimX + dx * gap + offsetX;
   const y = outline.y + rimY + dy * gap + offsetY;
   const anchorX = outline.x + rimX * anchorScale;
@@ -44,30 +46,41 @@ function createPlacement(outline, { width, height }, angleRad) {
   const midlineReach = Math.max(width - height, 0) / 2;
   const leaderX = clamp(anchorX, x - midlineReach, x + midlineReach) - anchorX;
   const leaderRad = Math.atan2(y - anchorY, leaderX);
-  return { x, y, width, height, angleRad, anchorX, anchorY, leaderRad };
+  const leaderLength = Math.hypot(leaderX, y - anchorY);
+  return { x, y, width, height, angleRad, anchorX, anchorY, leaderRad, leaderLength };
+}
+
+/** Returns the bounding box of the part of a leader that its label does not cover. */
+export function getLeaderBox({ x, y, width, height, anchorX, anchorY }) {
+  const endX = clamp(anchorX, x - width / 2, x + width / 2);
+  const endY = clamp(anchorY, y - height / 2, y + height / 2);
+  return {
+    x: (anchorX + endX) / 2,
+    y: (anchorY + endY) / 2,
+    width: Math.abs(anchorX - endX),
+    height: Math.abs(anchorY - endY),
+  };
 }
 
 function isFree(placement, { halfSize, boxes, outlines }) {
-  const anchor = { x: placement.anchorX, y: placement.anchorY, width: 0, height: 0 };
+  if (!isBoxInsideMask(placement, halfSize, MASK_MARGIN_PT)) return false;
+  const leader = getLeaderBox(placement);
+  const overlapsBox = (box) =>
+    doBoxesOverlap(placement, box, LABEL_MARGIN_PT) || doBoxesOverlap(leader, box, LABEL_MARGIN_PT);
   return (
-    isBoxInsideMask(placement, halfSize, MASK_MARGIN_PT) &&
-    isBoxInsideMask(anchor, halfSize, MASK_MARGIN_PT) &&
-    !boxes.some(
-      (box) =>
-        doBoxesOverlap(placement, box, LABEL_MARGIN_PT) ||
-        doBoxesOverlap(anchor, box, LABEL_MARGIN_PT),
-    ) &&
+    isInsideMask(placement.anchorX / halfSize, placement.anchorY / halfSize) &&
+    !boxes.some(overlapsBox) &&
     !outlines.some((outline) => doesBoxOverlapOutline(placement, outline))
   );
 }
 
 /**
- * Returns the first free placement of a label of `size` beside `outline`, trying each of `turnsRad`
+ * Returns the first free placement of the label of `sighting` (`{ item, outline }`), trying each of `turnsRad`
  * from `startAngleRad`, or null. `space` holds `halfSize` and the `boxes` and `outlines` to avoid.
  */
-export function findPlacement(outline, size, startAngleRad, turnsRad, space) {
+export function findPlacement(sighting, startAngleRad, turnsRad, space) {
   for (let index = 0; index < turnsRad.length; index += 1) {
-    const placement = createPlacement(outline, size, startAngleRad + turnsRad[index]);
+    const placement = createPlacement(sighting, startAngleRad + turnsRad[index]);
     if (isFree(placement, space)) return placement;
   }
   return null;

@@ -1,18 +1,24 @@
 // A target is something in the airway that can carry a label:
-// { id, kind, center, radiusMm, rim | null, outward, sightPoints, generation, ancestorIds }.
+// { id, kind, center, radiusMm, rim | null, lumenPoint, outward, sightPoints, generation,
+// ancestorIds }. `kind` is 'opening', 'glottis', 'landmark' or 'lesion'.
 // `outward` is the preferred direction from the centre to the label, in airway coordinates.
 import { vec3 } from 'gl-matrix';
 
 import { LARYNX_LANDMARKS } from '../../airway/larynx';
 import { toAirwayPoint } from '../../airway/larynxFrame';
-import { getNode } from '../../airway/tree';
+import { getNode, getRoute } from '../../airway/tree';
 
-export const LESION_TARGET_ID = 'lesion';
 const GLOTTIS_NODE_ID = 'TRACHEA';
 /** Nodes that continue their parent. Their children are labelled as the parent's. */
 const UNNAMED_NODE_IDS = ['CARINA', 'R_BASAL_DISTAL'];
-/** The second sight point lies this fraction of the radius from the centre toward the spur. */
-const SPUR_SIDE_FRACTION = 0.65;
+/**
+ * By generation: the second sight point, in radii from the centre, negative toward the spur. A side
+ * branch is first seen on its spur side, and is wholly in view once its other side is.
+ */
+const SIDE_POINT_FRACTIONS = { 1: -0.65, 2: 0.5 };
+const LUMEN_DEPTH_RADII = 0.8;
+/** The lesion's base is wider than the part that stands in the lumen. */
+const LESION_RING_FRACTION = 0.85;
 /** Preferred label directions in the larynx, as [right, anterior, caudal]. */
 const LARYNX_LABEL_DIRECTIONS = {
   glottis: [-1, 0, 0],
@@ -38,10 +44,9 @@ function computeOutward(node) {
 function createOpeningTarget(node, generation) {
   const { center, axis, radiusMm, rim } = node.opening;
   const outward = computeOutward(node);
-  // A side branch is first seen on its spur side, while the near lip still hides its centre.
-  const towardSpur = vec3.scaleAndAdd([], outward, axis, -vec3.dot(outward, axis));
-  vec3.normalize(towardSpur, towardSpur);
-  const spurSidePoint = vec3.scaleAndAdd([], center, towardSpur, -SPUR_SIDE_FRACTION * radiusMm);
+  const across = vec3.scaleAndAdd([], outward, axis, -vec3.dot(outward, axis));
+  vec3.normalize(across, across);
+  const getSidePoint = (fraction) => vec3.scaleAndAdd([], center, across, fraction * radiusMm);
   return {
     id: node.id,
     kind: node.id === GLOTTIS_NODE_ID ? 'glottis' : 'opening',
@@ -50,33 +55,29 @@ function createOpeningTarget(node, generation) {
     radiusMm,
     rim,
     outward,
-    sightPoints: generation === 1 ? [center, spurSidePoint] : [center],
+    lumenPoint: vec3.scaleAndAdd([], center, axis, LUMEN_DEPTH_RADII * radiusMm),
+    sightPoints: [center, getSidePoint(SIDE_POINT_FRACTIONS[generation])],
     generation,
     ancestorIds: node.route.slice(0, -1).map(({ id }) => id),
   };
 }
 
-function createPointTarget(id, kind, center, radiusMm, outward, sightPoints) {
-  return {
-    id,
-    kind,
-    center,
-    radiusMm,
-    rim: null,
-    outward,
-    sightPoints,
-    generation: 1,
-    ancestorIds: [],
-  };
+function createSphereTarget(fields) {
+  return { rim: null, lumenPoint: fields.center, generation: 1, ...fields };
 }
 
 function createLandmarkTargets() {
   return Object.entries(LARYNX_LANDMARKS).map(([name, larynxPoint]) => {
     const center = toAirwayPoint(larynxPoint);
-    return {
-      ...createPointTarget(name, 'landmark', center, 0, getLarynxDirection(name), [center]),
-      ancestorIds: [GLOTTIS_NODE_ID],
-    };
+    return createSphereTarget({
+      id: name,
+      kind: 'landmark',
+      center,
+      radiusMm: 0,
+      outward: getLarynxDirection(name),
+      sightPoints: [center],
+      ancestorIds: [],
+    });
   });
 }
 
@@ -105,11 +106,14 @@ export function getOpeningTarget(nodeId) {
   return createOpeningTarget(getNode(nodeId === 'LARYNX' ? GLOTTIS_NODE_ID : nodeId), 1);
 }
 
-export function getLesionTarget(lesion) {
-  const top = vec3.scaleAndAdd([], lesion.center, lesion.normal, lesion.heightMm);
-  const outward = vec3.negate([], lesion.normal);
-  return createPointTarget(LESION_TARGET_ID, 'lesion', lesion.aimPoint, lesion.radiusMm, outward, [
-    top,
-    lesion.aimPoint,
-  ]);
+export function getLesionTarget({ nodeId, center, normal, aimPoint, heightMm, radiusMm }) {
+  return createSphereTarget({
+    id: 'lesion',
+    kind: 'lesion',
+    center: aimPoint,
+    radiusMm: LESION_RING_FRACTION * radiusMm,
+    outward: vec3.negate([], normal),
+    sightPoints: [vec3.scaleAndAdd([], center, normal, heightMm), aimPoint],
+    ancestorIds: getRoute(nodeId).map(({ id }) => id),
+  });
 }

@@ -1,28 +1,62 @@
 import { vec3 } from 'gl-matrix';
 
-import { projectPoint } from '../../simulation/lens';
 import { placeAnteriorMarker } from './anteriorMarker';
-import { findPlacement, SEARCH_TURNS_RAD, SLIDE_TURNS_RAD } from './labelPlacement';
-import { computeEllipseAxes, projectDirection, projectOutline } from './outline';
+import { findPlacement, getLeaderBox, SEARCH_TURNS_RAD, SLIDE_TURNS_RAD } from './labelPlacement';
+import { computeEllipseAxes, projectDirection } from './outline';
 import { createSightCache } from './sightCache';
+import { findSighting, shrinkSighting } from './sightings';
 
-/** By generation: an opening is labelled within this many of its radii, where it is lit and large. */
-const MAX_DISTANCE_RADII = { 1: 11, 2: 6.5 };
-/** A label on screen stays until this multiple of that distance, so that it does not flicker. */
-const DISTANCE_HYSTERESIS = 1.1;
-/** A ring is drawn while its centre is within this image radius; the image edge is at 1. */
-const MAX_RING_OFFSET = 1.5;
 /** A label that found no room waits this long before it looks again. */
 const RETRY_DELAY_MS = 200;
 /** A longer step between frames is a seek or a resume, not motion. */
 const MAX_FRAME_MS = 400;
+/**
+ * In a view below this size an 11 pt name may not fit beside any opening. As a last resort its label
+ * then lies on the wall of the funnel, outside outlines of these scales, and still off the lumen.
+ */
+export const SMALL_VIEW_SIZE_PT = 260;
+const SMALL_VIEW_OUTLINE_SCALES = [1, 0.75, 0.5];
 
-function isWithinRange({ target, hasRing }, { x, y, distanceMm, isInView }, isShown) {
-  if (hasRing) return Math.hypot(x, y) <= MAX_RING_OFFSET;
-  if (!isInView) return false;
-  if (target.kind !== 'opening') return true;
-  const maxRadii = MAX_DISTANCE_RADII[target.generation] * (isShown ? DISTANCE_HYSTERESIS : 1);
-  return distanceMm <= maxRadii * target.radiusMm;
+/** Tries `turnsRad` from `startRad`. Returns `{ placement, outlineScale }` or null. */
+function placeAtScale(sighting, outlineScale, startRad, turnsRad, context) {
+  const { ancestorIds } = sighting.item.target;
+  // An opening seen through another lies inside it, so its label cannot avoid that one.
+  const outlines = context.sightings
+    .filter((other) => other !== sighting && !ancestorIds.includes(other.item.target.id))
+    .map((other) => shrinkSighting(other, outlineScale, context).outline);
+  const space = { halfSize: context.halfSize, boxes: context.boxes, outlines };
+  const shrunk = shrinkSighting(sighting, outlineScale, context);
+  const placement = findPlacement(shrunk, startRad, turnsRad, space);
+  return placement && { placement, outlineScale };
+}
+
+function searchAroundRim(sighting, outwardRad, context) {
+  const canShrink =
+    2 * context.halfSize < SMALL_VIEW_SIZE_PT && sighting.item.target.generation < 2;
+  for (const outlineScale of canShrink ? SMALL_VIEW_OUTLINE_SCALES : [1]) {
+    const found = placeAtScale(sighting, outlineScale, outwardRad, SEARCH_TURNS_RAD, context);
+    if (found) return found;
+  }
+  return null;
+}
+
+/** Returns the next state: `{ placement, outlineScale, turnRad }` on screen, else `{ retryMs }`. */
+function updateLabelState(sighting, state, context) {
+  const { camera, timeMs, isExact } = context;
+  const isShown = Boolean(state?.placement);
+  if (!isShown && !isExact && timeMs < state?.retryMs) return state;
+
+  const outward = projectDirection(camera, sighting.item.target.outward);
+  const outwardRad = Math.atan2(outward.y, outward.x);
+  let found = null;
+  if (isShown) {
+    const startRad = outwardRad + state.turnRad;
+    found = placeAtScale(sighting, state.outlineScale, startRad, SLIDE_TURNS_RAD, context);
+  }
+  if (!found && (!isShown || isExact)) found = searchAroundRim(sighting, outwardRad, context);
+  return found
+    ? { ...found, turnRad: found.placement.angleRad - outwardRad }
+    : { retryMs: timeMs + RETRY_DELAY_MS };
 }
 
 /**
@@ -42,78 +76,40 @@ export function createLabelTracker() {
     return isResting ? 'resting' : 'moving';
   }
 
-  /** Returns `{ item, outline, isInView }` for each item that can be seen. */
-  function findSightings(items, camera, halfSize) {
-    const sightings = [];
-    for (const item of items) {
-      const { target } = item;
-      const projection = projectPoint(camera, target.center);
-      const isShown = states.get(target.id)?.turnRad !== undefined;
-      if (!isWithinRange(item, projection, isShown)) continue;
-      if (!sightCache.isInSight(target, projection.distanceMm)) continue;
-      const outline = projectOutline(camera, target, projection, halfSize);
-      if (outline) sightings.push({ item, outline, isInView: projection.isInView });
-    }
-    return sightings;
-  }
-
-  /** Returns `{ placement, state }`. The state is `{ turnRad }` on screen, else `{ retryMs }`. */
-  function placeLabel({ item: { target, size }, outline }, space, { camera, timeMs }, isExact) {
-    const state = states.get(target.id) ?? { retryMs: timeMs };
-    const outward = projectDirection(camera, target.outward);
-    const outwardRad = Math.atan2(outward.y, outward.x);
-    let placement = null;
-    if (state.turnRad !== undefined) {
-      placement = findPlacement(outline, size, outwardRad + state.turnRad, SLIDE_TURNS_RAD, space);
-    } else if (!isExact && timeMs < state.retryMs) {
-      return { placement, state };
-    }
-    if (!placement && (isExact || state.turnRad === undefined)) {
-      placement = findPlacement(outline, size, outwardRad, SEARCH_TURNS_RAD, space);
-    }
-    return placement
-      ? { placement, state: { turnRad: placement.angleRad - outwardRad } }
-      : { placement, state: { retryMs: timeMs + RETRY_DELAY_MS } };
-  }
-
   /**
-   * `frame` is `{ camera, timeMs, lesion }`. `scene` is `{ viewSize, items, anteriorSize,
-   * reservedBoxes }`, where each item is `{ target, size, hasRing }` in order of priority, with a
-   * null `size` for no label. Returns `{ labels, rings, anterior, isExact }`; `labels` and `rings`
-   * are keyed by target id and hold only what is shown.
+   * Each of `items` is `{ target, size, hasRing }`, in order of priority, with a null `size` for no
+   * label. Returns `{ labels, rings, anterior, isExact }`; `labels` and `rings` are keyed by target
+   * id and hold only what is shown. A frame `isExact` when it does not continue the previous one.
    */
-  function update(frame, { viewSize, items, anteriorSize, reservedBoxes = [] }) {
-    const { camera, timeMs, lesion } = frame;
-    const halfSize = viewSize / 2;
+  function update(
+    { camera, timeMs, lesion },
+    { viewSize, items, anteriorSize, reservedBoxes = [] },
+  ) {
     const mode = classifyFrame(camera, timeMs);
     const isExact = mode === 'exact';
+    const halfSize = viewSize / 2;
     sightCache.beginFrame(camera, lesion, mode);
 
-    const sightings = findSightings(items, camera, halfSize);
     const anterior = placeAnteriorMarker(camera, anteriorSize, halfSize);
     const boxes = anterior ? [anterior, ...reservedBoxes] : [...reservedBoxes];
+    const context = { camera, timeMs, isExact, halfSize, sightCache, boxes, sightings: [] };
+    for (const item of items) {
+      const sighting = findSighting(item, Boolean(states.get(item.target.id)?.placement), context);
+      if (sighting) context.sightings.push(sighting);
+    }
+
     const labels = {};
     const rings = {};
     const nextStates = new Map();
-
-    for (const sighting of sightings) {
+    for (const sighting of context.sightings) {
       const { target, size, hasRing } = sighting.item;
       if (hasRing) rings[target.id] = computeEllipseAxes(sighting.outline);
       if (!size || !sighting.isInView) continue;
-      // An opening seen through another lies inside it, so its label cannot avoid that one.
-      const outlines = sightings
-        .filter((other) => other !== sighting && !target.ancestorIds.includes(other.item.target.id))
-        .map((other) => other.outline);
-      const { placement, state } = placeLabel(
-        sighting,
-        { halfSize, boxes, outlines },
-        frame,
-        isExact,
-      );
+      const state = updateLabelState(sighting, states.get(target.id), context);
       nextStates.set(target.id, state);
-      if (!placement) continue;
-      labels[target.id] = placement;
-      boxes.push(placement);
+      if (!state.placement) continue;
+      labels[target.id] = state.placement;
+      boxes.push(state.placement, getLeaderBox(state.placement));
     }
     states = nextStates;
     return { labels, rings, anterior, isExact };

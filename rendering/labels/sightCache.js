@@ -40,9 +40,10 @@ export function createSightCache() {
       if (isDue(entries.get(target.id), distanceMm)) {
         const { position, nodeId } = camera;
         const spheres = target.kind === 'lesion' ? undefined : lesion?.spheres;
-        const isInSight = target.sightPoints.some((point) =>
-          hasLineOfSight(position, point, nodeId, spheres),
-        );
+        const canSee = (point) => hasLineOfSight(position, point, nodeId, spheres);
+        // The next openings are named at a glimpse, and those beyond only when wholly in view.
+        const { sightPoints, generation } = target;
+        const isInSight = generation === 1 ? sightPoints.some(canSee) : sightPoints.every(canSee);
         entries.set(target.id, { position: [...position], isInSight });
         hasCastThisFrame = true;
       }

@@ -5,6 +5,7 @@ import { tones } from '../../../constants/theme';
 
 export const HIGHLIGHT_COLOR = tones.warning.onDark;
 
+const OUTSET_PT = 2;
 const PULSE = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
   animationDuration: 800,
@@ -13,13 +14,17 @@ const PULSE = {
   animationTimingFunction: 'ease-in-out',
 };
 
-/** The pulsing outline of the control that the guide asks for. It fills its parent. */
+/** The pulsing outline of the control that the guide asks for. It surrounds its parent. */
 export default function Highlight({ borderRadius, controlTestID }) {
   const isMotionReduced = useReducedMotion();
   return (
     <Animated.View
       testID={`${controlTestID}-highlight`}
-      style={[styles.outline, { borderRadius }, !isMotionReduced && PULSE]}
+      style={[
+        styles.outline,
+        { borderRadius: borderRadius + OUTSET_PT },
+        !isMotionReduced && PULSE,
+      ]}
     />
   );
 }
@@ -27,7 +32,7 @@ export default function Highlight({ borderRadius, controlTestID }) {
 const styles = StyleSheet.create({
   outline: {
     position: 'absolute',
-    inset: 0,
+    inset: -OUTSET_PT,
     borderWidth: 2.5,
     borderColor: HIGHLIGHT_COLOR,
     pointerEvents: 'none',

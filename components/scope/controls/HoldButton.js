@@ -16,6 +16,7 @@ const APPEARANCES = {
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 const HELD_SCALE = 0.97;
 const HELD_GLOW_OPACITY = 0.18;
+const MIN_ASPECT_FOR_STACKING = 0.75;
 const MIN_WIDTH_FOR_LARGE_TEXT = 132;
 
 /**
@@ -56,7 +57,8 @@ export default function HoldButton({
 
   const { icon, backgroundColor } = APPEARANCES[motion];
   const color = isBlocked ? scopeColors.textSecondary : scopeColors.onPrimary;
-  const isNarrow = frame.width < MIN_WIDTH_FOR_LARGE_TEXT;
+  const isTall = frame.height > frame.width * MIN_ASPECT_FOR_STACKING;
+  const isNarrow = !isTall && frame.width < MIN_WIDTH_FOR_LARGE_TEXT;
   return (
     <GestureDetector gesture={pan}>
       <Animated.View
@@ -69,7 +71,13 @@ export default function HoldButton({
         onAccessibilityAction={handleActivation}
         onAccessibilityTap={handleActivation}
         testID={testID}
-        style={[styles.button, frame, isBlocked ? styles.blocked : { backgroundColor }, heldStyle]}
+        style={[
+          styles.button,
+          frame,
+          isTall && styles.stacked,
+          isBlocked ? styles.blocked : { backgroundColor },
+          heldStyle,
+        ]}
       >
         <Animated.View style={[styles.glow, glowStyle]} />
         <Icon name={isBlocked ? 'lock-closed' : icon} size={isNarrow ? 18 : 22} color={color} />
@@ -91,6 +99,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     borderRadius: radii.md,
   },
+  stacked: { flexDirection: 'column' },
   blocked: { backgroundColor: scopeColors.surfaceMuted },
   glow: {
     position: 'absolute',

@@ -6,7 +6,7 @@ import TapArea from '../TapArea';
 import { estimateTextWidth } from '../textWidth';
 import Highlight from './Highlight';
 
-const ICON_HEIGHT = 20;
+const ICON_HEIGHTS = { micro: 20, caption: 26 };
 const PADDING = 2;
 const MIN_WIDTH_FOR_LARGE_TEXT = 104;
 const DISABLED_ICON_OPACITY = 0.4;
@@ -25,7 +25,8 @@ export default function ToolButton({ tool, frame, isHighlighted, isScreenDisable
   const maxLineCount = Math.floor(frame.height / lineHeight);
   const labelLineCount = countLines(label, fontSize, frame.width);
   const lineCount = labelLineCount + countLines(caption, fontSize, frame.width);
-  const hasRoomForIcon = lineCount * lineHeight + ICON_HEIGHT + PADDING <= frame.height;
+  const hasRoomForIcon =
+    lineCount * lineHeight + ICON_HEIGHTS[textVariant] + PADDING <= frame.height;
   const textProps = { variant: textVariant, align: 'center', allowFontScaling: false };
 
   return (

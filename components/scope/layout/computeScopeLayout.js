@@ -12,7 +12,7 @@ function chooseLayout(area, { isLandscape, isTablet }, hasTools) {
   if (isTablet) return layOutTablet(area, hasTools);
   const tall = layOutPhone(area, hasTools);
   const short = layOutShortPhone(area, hasTools);
-  return short.view.width > tall.view.width && area.height < COMPACT_BREAKPOINT ? short : tall;
+  return short.view.width > tall.view.width ? short : tall;
 }
 
 /**
@@ -35,7 +35,7 @@ export function computeScopeLayout({ width, height, insets, hasTools, hasPanel =
     {
       left: Math.max(insets.left, margin),
       right: Math.max(insets.right, margin),
-      top: insets.top + margin / 2,
+      top: Math.max(insets.top + margin / 2, margin),
       bottom: Math.max(insets.bottom, margin),
     },
   );

@@ -3,11 +3,11 @@ import { stackHolds } from './portraitLayouts';
 import { FILL, fitSquare, splitColumns, splitRows } from './rectangles';
 
 // All sizes are in points. Phone columns grow from NARROW to WIDE with the available width.
-const NARROW = { width: 560, pad: 48, ring: 88, status: 120, rail: 82, gap: 4 };
-const WIDE = { width: 830, pad: 68, ring: 132, status: 160, rail: 92, gap: 8 };
+const NARROW = { width: 560, pad: 46, ring: 88, status: 118, rail: 86, gap: 4 };
+const WIDE = { width: 830, pad: 68, ring: 132, status: 160, rail: 96, gap: 8 };
 const PHONE_HEADER_HEIGHT = 46;
 const HOLDS_HEIGHT = { share: 0.4, min: 108, max: 170 };
-const TABLET = { header: 64, side: 244, controls: 320, pad: 76, rail: 108, gap: 12 };
+const TABLET = { header: 64, side: 244, controls: 356, pad: 76, rail: 116, gap: 12 };
 
 function interpolateColumns(width) {
   const fraction = clamp((width - NARROW.width) / (WIDE.width - NARROW.width), 0, 1);

@@ -2,11 +2,12 @@ import { clamp } from '../../../utils/math';
 import { FILL, fitSquare, insetRectangle, splitColumns, splitRows } from './rectangles';
 
 // All sizes are in points.
-const PHONE = { header: 48, status: 68, minControls: 252, pad: 66, rail: 92, gap: 6, inset: 4 };
-const SHORT_PHONE = { header: 46, status: 66, minControls: 156, minRail: 252, pad: 56, rail: 82 };
-const TABLET = { header: 64, status: 84, minControls: 300, pad: 88, ring: 184, rail: 116, gap: 12 };
+const PHONE = { header: 48, status: 68, minControls: 254, pad: 66, rail: 92, gap: 6, inset: 4 };
+const SHORT_PHONE = { header: 46, status: 66, minControls: 156, minRail: 256, pad: 56, rail: 86 };
+const TABLET = { header: 64, status: 84, minControls: 280, pad: 88, ring: 184, rail: 120, gap: 12 };
 const TABLET_HOLDS_WIDTH = 156;
 const SHORT_PHONE_GAP = 4;
+const MAX_CONTROLS_HEIGHT = 360;
 const ADVANCE_SHARE = 0.57;
 const RING_ROW_SHARE = 0.48;
 const MIN_HOLD_HEIGHT = 50;
@@ -25,8 +26,9 @@ function splitMapAndRing(area, gap) {
 }
 
 function splitStack(area, { header, status, minControls, gap }) {
-  const viewSize = Math.min(area.width, area.height - header - status - minControls - 3 * gap);
-  return splitRows(area, [header, viewSize, status, FILL], gap);
+  const heightBelowFullView = area.height - header - area.width - status - 3 * gap;
+  const controls = clamp(heightBelowFullView, minControls, MAX_CONTROLS_HEIGHT);
+  return splitRows(area, [header, FILL, status, controls], gap);
 }
 
 /** A full-width view, with the rail beside the controls. */
@@ -86,10 +88,13 @@ export function layOutShortPhone(area, hasTools) {
 /** Steering at the left edge and the holds at the right, within reach of each thumb. */
 export function layOutTablet(area, hasTools) {
   const { gap } = TABLET;
-  const [header, viewArea, status, controls] = splitStack(area, TABLET);
-  const [pad, ringArea, map, holds, rail] = splitColumns(
+  const [header, viewArea, statusRow, controlsRow] = splitStack(area, TABLET);
+  const lowerArea = { ...statusRow, height: statusRow.height + gap + controlsRow.height };
+  const [main, rail] = splitColumns(lowerArea, [FILL, hasTools ? TABLET.rail : 0], gap);
+  const [status, controls] = splitRows(main, [TABLET.status, FILL], gap);
+  const [pad, ringArea, map, holds] = splitColumns(
     controls,
-    [TABLET.pad, TABLET.ring, FILL, TABLET_HOLDS_WIDTH, hasTools ? TABLET.rail : 0],
+    [TABLET.pad, TABLET.ring, FILL, TABLET_HOLDS_WIDTH],
     gap,
   );
   return {

@@ -8,7 +8,7 @@ import { LENS_SCALE } from '../../../simulation/lens';
 import { toRadians } from '../../../utils/math';
 import Icon from '../../ui/Icon';
 import LabelChip from './LabelChip';
-import { getLabelStyle, measureLabel } from './labelItems';
+import { getLabelStyle, measureLabel } from './labelMetrics';
 import { centerInView, overlayStyles } from './overlayStyles';
 
 const APPEARANCES = {

@@ -16,12 +16,7 @@ export default function LabelChip({
   return (
     <View style={[styles.chip, size, style]}>
       {leadingIcon}
-      <AppText
-        variant={labelStyle.variant}
-        color={color}
-        allowFontScaling={false}
-        numberOfLines={1}
-      >
+      <AppText variant={labelStyle.variant} color={color} allowFontScaling={false} align="center">
         {text}
       </AppText>
       {trailingIcon}

@@ -2,21 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
-import {
-  durationsMs,
-  MIN_TOUCH_TARGET,
-  scopeColors,
-  shadows,
-  tones,
-} from '../../../constants/theme';
+import { durationsMs, MIN_TOUCH_TARGET, scopeColors, tones } from '../../../constants/theme';
 import Icon from '../../ui/Icon';
 import TapArea from '../TapArea';
 import LabelChip from './LabelChip';
+import LabelLeader from './LabelLeader';
 import { centerInView, HIDDEN_OFFSET_PT } from './overlayStyles';
-
-/** Long enough to reach any label from its anchor, and short enough to end beneath it. */
-const LEADER_LENGTH_PT = 24;
-const DOT_SIZE_PT = 6;
 
 /** One label and its leader, positioned every frame from the shared `layout`. */
 export default function OpeningLabel({ item, layout, viewSize, labelStyle, isShown, onPress }) {
@@ -31,17 +22,6 @@ export default function OpeningLabel({ item, layout, viewSize, labelStyle, isSho
   const chipStyle = useAnimatedStyle(() => {
     const { x, y } = layout.get().labels[id] ?? { x: HIDDEN_OFFSET_PT, y: 0 };
     return { opacity: opacity.get(), transform: [{ translateX: x }, { translateY: y }] };
-  });
-  const leaderStyle = useAnimatedStyle(() => {
-    const { anchorX, anchorY, leaderRad } = layout.get().labels[id] ?? {
-      anchorX: HIDDEN_OFFSET_PT,
-      anchorY: 0,
-      leaderRad: 0,
-    };
-    return {
-      opacity: opacity.get(),
-      transform: [{ translateX: anchorX }, { translateY: anchorY }, { rotate: `${leaderRad}rad` }],
-    };
   });
 
   const chip = (
@@ -75,11 +55,7 @@ export default function OpeningLabel({ item, layout, viewSize, labelStyle, isSho
 
   return (
     <>
-      <Animated.View
-        style={[centerInView(viewSize, DOT_SIZE_PT, DOT_SIZE_PT), styles.dot, leaderStyle]}
-      >
-        <View style={styles.leader} />
-      </Animated.View>
+      <LabelLeader targetId={id} layout={layout} opacity={opacity} viewSize={viewSize} />
       <Animated.View
         aria-hidden={!isShown}
         style={[touchFrame, !onPress && styles.untouchable, chipStyle]}
@@ -102,17 +78,4 @@ const styles = StyleSheet.create({
   content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   untouchable: { pointerEvents: 'none' },
   highlighted: { borderColor: scopeColors.onPrimary, backgroundColor: scopeColors.primary },
-  dot: {
-    justifyContent: 'center',
-    borderRadius: DOT_SIZE_PT / 2,
-    backgroundColor: scopeColors.text,
-    boxShadow: shadows.control,
-    pointerEvents: 'none',
-  },
-  leader: {
-    marginLeft: DOT_SIZE_PT / 2,
-    width: LEADER_LENGTH_PT,
-    height: 1.5,
-    backgroundColor: scopeColors.text,
-  },
 });

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     borderColor: scopeColors.accent,
     pointerEvents: 'none',
   },
-  lesion: { borderColor: tones.violet.solid },
+  lesion: { borderColor: tones.violet.solid, borderStyle: 'dashed' },
 });
