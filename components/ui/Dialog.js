@@ -35,7 +35,7 @@ function DialogPanel({ title, message, icon, tone, actions = [], onDismiss, test
   };
 
   return (
-    <Overlay onDismiss={onDismiss} style={frame}>
+    <Overlay title={title} onDismiss={onDismiss} style={frame}>
       <Animated.View
         role="dialog"
         aria-label={title}

@@ -1,5 +1,5 @@
-import { useContext, useId, useLayoutEffect } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useId, useLayoutEffect } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { durationsMs, schemeColors } from '../../constants/theme';
@@ -8,8 +8,8 @@ import { OverlayContext } from './OverlayHost';
 
 const SCRIM_ENTERING = FadeIn.duration(durationsMs.short);
 
-/** Shows `children` on a scrim in the nearest `OverlayHost` for as long as it is mounted. */
-export default function Overlay({ onDismiss, style, children }) {
+/** While mounted, shows `children` on a scrim in the nearest `OverlayHost`. Announces `title`. */
+export default function Overlay({ title, onDismiss, style, children }) {
   const id = useId();
   const setOverlay = useContext(OverlayContext);
   const scheme = useScheme();
@@ -37,6 +37,9 @@ export default function Overlay({ onDismiss, style, children }) {
     setOverlay(id, { element, onDismiss });
   }, [children, id, onDismiss, scheme, setOverlay, style]);
   useLayoutEffect(() => () => setOverlay(id, null), [id, setOverlay]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return null;
 }

@@ -30,7 +30,7 @@ function SheetPanel({ title, subtitle, onDismiss, footer, testID, children }) {
   };
 
   return (
-    <Overlay onDismiss={onDismiss} style={frame}>
+    <Overlay title={title} onDismiss={onDismiss} style={frame}>
       <Animated.View
         role="dialog"
         aria-label={title}

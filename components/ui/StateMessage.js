@@ -10,7 +10,7 @@ import useLayout from './useLayout';
 export default function StateMessage({ icon, tone, title, message, action, testID, children }) {
   const { isShort } = useLayout();
   return (
-    <View testID={testID} style={styles.container}>
+    <View testID={testID} style={[styles.container, isShort && styles.shortContainer]}>
       <IconTile icon={icon} tone={tone} size={isShort ? 48 : 72} />
       <AppText accessibilityRole="header" variant="figure" align="center">
         {title}
@@ -37,5 +37,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
+  shortContainer: { maxWidth: 560, gap: spacing.sm, paddingVertical: spacing.xs },
   action: { minWidth: 200, marginTop: spacing.xs },
 });
