@@ -31,7 +31,7 @@ export default function LocationHeading() {
   const visitedCount = useProcedure(({ readouts }) => readouts.visitedSegmentCount);
   const sessionState = useProcedure(({ readouts }) => readouts.state);
   const name = knownNodeId ? getLabel(knownNodeId) : t('procedure.location.unconfirmed');
-  const nameWidth = estimateTextWidth(name, typography[headingVariant].fontSize);
+  const nameWidth = estimateTextWidth(name, typography[headingVariant].fontSize, 'bold');
   const isNameTooWide =
     nameWidth > (isStacked ? width * STACKED_WRAP_CAPACITY : width - PILLS_WIDTH);
 
