@@ -1,5 +1,5 @@
 export const SPRAY_ML = 1;
-export const ANAESTHESIA_DURATION_MS = 600000;
+const ANAESTHESIA_DURATION_MS = 600000;
 export const MAX_ZONE_ML = 3;
 
 // `anaesthesia` maps each sprayed zone to { ml, lastSprayMs }.
@@ -8,7 +8,7 @@ export function isAnaesthetised(anaesthesia, zone, timeMs) {
   return zone in anaesthesia && timeMs - anaesthesia[zone].lastSprayMs < ANAESTHESIA_DURATION_MS;
 }
 
-export function getZoneMl(anaesthesia, zone) {
+function getZoneMl(anaesthesia, zone) {
   return anaesthesia[zone]?.ml ?? 0;
 }
 

@@ -2,7 +2,7 @@ import { smoothstep } from '../utils/math';
 
 export const FORCEPS_DURATION_MS = 1800;
 export const FORCEPS_BITE_MS = 0.55 * FORCEPS_DURATION_MS;
-export const BLUR_PER_SPRAY = 0.3;
+const BLUR_PER_SPRAY = 0.3;
 const MAX_BLUR = 0.9;
 const SPRAY_FADE_MS = 1500;
 const SUCTION_FADE_MS = 500;

@@ -9,9 +9,9 @@ export const MAX_SCORES = {
   total: 100,
 };
 export const WASTED_SPRAY_PENALTY = 2;
-export const FULL_TIME_SCORE_MS = 300000;
-export const ZERO_TIME_SCORE_MS = 900000;
-export const ZERO_SCORE_CONTACT_COUNT = 20;
+const FULL_TIME_SCORE_MS = 300000;
+const ZERO_TIME_SCORE_MS = 900000;
+const ZERO_SCORE_CONTACT_COUNT = 20;
 
 /** Multiplies before dividing, so that an exact half is not rounded down by a float error. */
 function scaleScore(maxScore, numerator, denominator) {

@@ -1,10 +1,10 @@
 import { getNode, getZoneRoot, isOnRoute, ZONES } from '../airway/tree';
 
-export const SPRAY_RANGE_MM = 20;
+const SPRAY_RANGE_MM = 20;
 export const UPPER_AIRWAY_ZONE = 'upper_airway';
 
 /** Returns the depth that a spray must reach: the zone's branch point, or the trachea's glottis. */
-export function getSprayTargetDepthMm(zone) {
+function getSprayTargetDepthMm(zone) {
   const root = getZoneRoot(zone);
   return zone === 'trachea' ? root.entranceDepthMm : root.originDepthMm;
 }

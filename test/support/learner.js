@@ -20,7 +20,7 @@ import {
 import { createInputFromPlan, generateInputsToLesion, generateInputsToNode } from './operator';
 
 export const FRAME_MS = 50;
-export const CREATED_AT = '2026-04-01T09:00:00.000Z';
+const CREATED_AT = '2026-04-01T09:00:00.000Z';
 export const ENDED_AT = '2026-04-01T09:10:00.000Z';
 const EXAM_TIMEOUT_MS = 3600000;
 const WALL_ANGULATION_DEG = 80;
