@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import Debrief from '../components/results/Debrief';
 import LoadingIndicator from '../components/results/LoadingIndicator';
@@ -8,12 +9,19 @@ import useRunSubtitle from '../components/results/useRunSubtitle';
 import useStoredRun from '../components/results/useStoredRun';
 import Screen from '../components/ui/Screen';
 import StateMessage from '../components/ui/StateMessage';
+import useLayout from '../components/ui/useLayout';
+
+const MIN_HEADER_ACTIONS_WIDTH = 640;
 
 export default function ResultsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { runId, isReadOnly = false } = route.params;
   const run = useStoredRun(runId);
   const subtitle = useRunSubtitle(run);
+  const { width, fontScale } = useWindowDimensions();
+  // A phone in landscape has width to spare and no height for a second bar.
+  const areActionsInHeader = useLayout().isShort && width / fontScale >= MIN_HEADER_ACTIONS_WIDTH;
+  const actions = run && <ResultsActions run={run} isReadOnly={isReadOnly} />;
 
   return (
     <Screen
@@ -21,8 +29,13 @@ export default function ResultsScreen({ navigation, route }) {
       title={t('results.title')}
       subtitle={subtitle}
       onBack={navigation.goBack}
-      headerRight={run && <ReplayButton runId={runId} />}
-      footer={run && <ResultsActions run={run} isReadOnly={isReadOnly} />}
+      headerRight={
+        <>
+          {run && <ReplayButton runId={runId} />}
+          {areActionsInHeader && actions}
+        </>
+      }
+      footer={!areActionsInHeader && actions}
     >
       {run && <Debrief run={run} />}
       {run === undefined && <LoadingIndicator />}

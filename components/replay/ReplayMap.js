@@ -1,13 +1,13 @@
 import { useStore } from 'zustand';
 
-import AirwayDiagram, { DIAGRAM_ASPECT_RATIO } from '../diagram/AirwayDiagram';
+import AirwayDiagram from '../diagram/AirwayDiagram';
 
-export default function ReplayMap({ store, lesionNodeId, height }) {
+export default function ReplayMap({ store, lesionNodeId, width }) {
   const nodeId = useStore(store, (state) => state.nodeId);
   const visitedNodeIds = useStore(store, (state) => state.visitedNodeIds);
   return (
     <AirwayDiagram
-      width={height * DIAGRAM_ASPECT_RATIO}
+      width={width}
       colorBy="visited"
       visitedNodeIds={visitedNodeIds}
       currentNodeId={nodeId}

@@ -1,4 +1,3 @@
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -13,14 +12,6 @@ const selectReadouts = (state) => ({
   spo2: state.spo2,
 });
 
-export default function ReplayReadouts({ store, style }) {
-  return (
-    <View style={[styles.row, style]}>
-      <ReadoutBar {...useStore(store, useShallow(selectReadouts))} />
-    </View>
-  );
+export default function ReplayReadouts({ store }) {
+  return <ReadoutBar {...useStore(store, useShallow(selectReadouts))} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-});

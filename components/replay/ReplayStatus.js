@@ -8,21 +8,28 @@ import useAnatomyNames from '../diagram/useAnatomyNames';
 import EventSummary from '../results/EventSummary';
 import AppText from '../ui/AppText';
 import Pill from '../ui/Pill';
+import useLayout from '../ui/useLayout';
 
 const EVENT_ROW_HEIGHT = 48;
 
 /** Where the tip is and what happened last. Its height is constant, so the view never resizes. */
-export default function ReplayStatus({ store, style }) {
+export default function ReplayStatus({ store }) {
   const { t } = useTranslation();
   const { getLabel } = useAnatomyNames();
+  const { isTablet } = useLayout();
   const nodeId = useStore(store, (state) => state.nodeId);
   const visited = useStore(store, (state) => state.visitedSegmentCount);
   const latestEvent = useStore(store, (state) => state.latestEvent);
 
   return (
-    <View style={style}>
+    <View>
       <View style={styles.row}>
-        <AppText variant="heading" numberOfLines={1} testID="current-node" style={styles.location}>
+        <AppText
+          variant={isTablet ? 'figure' : 'label'}
+          numberOfLines={1}
+          testID="current-node"
+          style={styles.location}
+        >
           {getLabel(nodeId)}
         </AppText>
         <Pill

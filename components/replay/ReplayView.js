@@ -5,12 +5,12 @@ import useMeasuredSize from '../results/useMeasuredSize';
 import EndoscopeView from '../scope/EndoscopeView';
 
 /** The endoscopic view, as the largest square that fits its box. */
-export default function ReplayView({ store, style }) {
+export default function ReplayView({ store }) {
   const [size, handleLayout] = useMeasuredSize();
   const channel = useStore(store, (state) => state.channel);
   const visitedNodeIds = useStore(store, (state) => state.visitedNodeIds);
   return (
-    <View testID="replay-view-box" style={style} onLayout={handleLayout}>
+    <View testID="replay-view-box" style={styles.box} onLayout={handleLayout}>
       {size && (
         <View style={styles.center}>
           <EndoscopeView
@@ -26,5 +26,6 @@ export default function ReplayView({ store, style }) {
 }
 
 const styles = StyleSheet.create({
+  box: { flex: 1 },
   center: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });

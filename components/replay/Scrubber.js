@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { MIN_TOUCH_TARGET } from '../../constants/theme';
 import { formatDuration } from '../../utils/format';
+import EventLegend from '../results/EventLegend';
 import { getTimeAtX } from '../results/EventMarks';
 import useMeasuredSize from '../results/useMeasuredSize';
 import AppText from '../ui/AppText';
@@ -33,7 +34,7 @@ function createScrubGesture(store, width) {
     });
 }
 
-export default function Scrubber({ store, run }) {
+export default function Scrubber({ store, run, hasLegend }) {
   const { t } = useTranslation();
   const [size, handleLayout] = useMeasuredSize();
   const width = size?.width;
@@ -69,6 +70,7 @@ export default function Scrubber({ store, run }) {
           <AppText variant="microBold" allowFontScaling={false}>
             {position}
           </AppText>
+          {hasLegend && <EventLegend />}
           <AppText variant="micro" isSecondary allowFontScaling={false}>
             {duration}
           </AppText>
@@ -79,6 +81,6 @@ export default function Scrubber({ store, run }) {
 }
 
 const styles = StyleSheet.create({
-  scrubber: { height: MIN_TOUCH_TARGET + 6, justifyContent: 'flex-end' },
+  scrubber: { minHeight: MIN_TOUCH_TARGET + 6, justifyContent: 'flex-end' },
   times: { flexDirection: 'row', justifyContent: 'space-between' },
 });

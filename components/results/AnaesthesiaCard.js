@@ -34,7 +34,11 @@ function ZoneRow({ zone, status, wastedSprayCount, pointsLost, isScored }) {
           {t('results.anaesthesia.pointsLost', { points: pointsLost })}
         </AppText>
       )}
-      <Pill {...STATUS_APPEARANCES[status]} style={styles.status} label={t(`results.anaesthesia.statuses.${status}`)} />
+      <Pill
+        {...STATUS_APPEARANCES[status]}
+        style={styles.status}
+        label={t(`results.anaesthesia.statuses.${status}`)}
+      />
     </DividedRow>
   );
 }

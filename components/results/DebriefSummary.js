@@ -60,13 +60,18 @@ export default function DebriefSummary({ run, review }) {
       </Columns>
     );
   }
+  // The figures join the shorter of two columns. In one column their position is the same.
+  const isAdviceShort = review.advice.length <= 1;
   return (
     <Columns>
       <>
         <ScoreCard run={run} zones={review.zones} />
-        {keyFigures}
+        {!isAdviceShort && keyFigures}
       </>
-      <AdviceCard run={run} advice={review.advice} />
+      <>
+        {isAdviceShort && keyFigures}
+        <AdviceCard run={run} advice={review.advice} />
+      </>
     </Columns>
   );
 }

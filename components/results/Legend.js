@@ -21,6 +21,7 @@ export default function Legend({ items }) {
 
 const styles = StyleSheet.create({
   legend: {
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

@@ -11,6 +11,7 @@ import useLayout from '../ui/useLayout';
 
 /** Small enough for the three buttons to share one row on the narrowest phone. */
 const BUTTON_GAP = 6;
+const TABLET_ROW_WIDTH = 600;
 
 /** The ways on from Results. Each replaces the stack above Title, so screens never accumulate. */
 export default function ResultsActions({ run, isReadOnly }) {
@@ -21,7 +22,11 @@ export default function ResultsActions({ run, isReadOnly }) {
   const openProcedure = useOpenProcedure();
   const sizeProps = {
     isCompact: !isTablet,
-    style: [styles.button, !isCompact && !isShort && styles.tall],
+    style: [
+      styles.button,
+      isCompact && !isShort && styles.narrow,
+      !isCompact && !isShort && styles.tall,
+    ],
   };
 
   function retryRun() {
@@ -34,7 +39,7 @@ export default function ResultsActions({ run, isReadOnly }) {
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTablet && styles.tabletRow]}>
       <Button
         label={t('results.actions.retry')}
         testID="retry-button"
@@ -65,7 +70,9 @@ export default function ResultsActions({ run, isReadOnly }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: BUTTON_GAP },
+  tabletRow: { width: TABLET_ROW_WIDTH, alignSelf: 'center' },
   secondaryGroup: { flexGrow: 1, flexDirection: 'row', gap: BUTTON_GAP },
-  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+  narrow: { paddingHorizontal: spacing.xs },
   tall: { minHeight: 52 },
 });

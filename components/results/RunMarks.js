@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { countSegments, SEGMENT_TOTAL } from '../../airway/tree';
+import { spacing } from '../../constants/theme';
 import { isFullExam } from '../../simulation/run';
 import { selectPersonalBest } from '../../store/historySelectors';
 import { useHistory } from '../../store/StoreProvider';
@@ -25,7 +27,7 @@ export default function RunMarks({ run }) {
   const isFull = isFullExam(run);
 
   return (
-    <>
+    <View style={styles.row}>
       {isFull ? (
         <Pill tone="success" icon="checkmark" label={t('results.marks.fullExam')} />
       ) : (
@@ -43,6 +45,16 @@ export default function RunMarks({ run }) {
           {describeOmissions(run, t)}
         </AppText>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+});

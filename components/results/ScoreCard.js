@@ -13,7 +13,7 @@ import RunMarks from './RunMarks';
 import ScoreRing from './ScoreRing';
 import SubScoreRow from './SubScoreRow';
 
-const RING_SIZES = { compact: 88, regular: 116 };
+const RING_SIZES = { small: 84, regular: 116 };
 
 function describeSubScores(run, zones, t) {
   const zoneCounts = {
@@ -37,16 +37,17 @@ function describeSubScores(run, zones, t) {
 /** The total of a completed `run` beside the parts that add up to it. */
 export default function ScoreCard({ run, zones }) {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
+  const { isCompact, isShort } = useLayout();
   const subScores = describeSubScores(run, zones, t);
   const sum = subScores.reduce((points, { field }) => points + run.result[field], 0);
 
   return (
-    <Card testID="score-card" style={isCompact && styles.compactCard}>
+    <Card testID="score-card" style={[styles.card, (isCompact || isShort) && styles.compactCard]}>
+      <RunMarks run={run} />
       <View style={[styles.row, isCompact && styles.compactRow]}>
         <ScoreRing
           total={run.result.total}
-          size={isCompact ? RING_SIZES.compact : RING_SIZES.regular}
+          size={isCompact ? RING_SIZES.small : RING_SIZES.regular}
           color={isFullExam(run) ? tones.primary.solid : tones.neutral.solid}
         />
         <View style={styles.subScores}>
@@ -62,23 +63,21 @@ export default function ScoreCard({ run, zones }) {
           ))}
         </View>
       </View>
-      <View style={styles.notes}>
-        <RunMarks run={run} />
-        {sum > MAX_SCORES.total && (
-          <AppText variant="micro" isSecondary>
-            {t('results.score.capped', { sum, maximum: MAX_SCORES.total })}
-          </AppText>
-        )}
-      </View>
+      {sum > MAX_SCORES.total && (
+        <AppText variant="micro" isSecondary align="right" style={styles.cap}>
+          {t('results.score.capped', { sum, maximum: MAX_SCORES.total })}
+        </AppText>
+      )}
       <AttemptComparison run={run} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   compactCard: { padding: spacing.md, gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   compactRow: { gap: spacing.sm },
   subScores: { flex: 1, gap: spacing.sm },
-  notes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xs },
+  cap: { marginTop: -spacing.xs },
 });

@@ -58,7 +58,12 @@ export default function TimelineCard({ run }) {
       )}
       <View>
         {events.slice(0, rowCount).map((event, index) => (
-          <TimelineRow key={index} runId={run.id} event={event} isWasted={wastedSprays.has(event)} />
+          <TimelineRow
+            key={index}
+            runId={run.id}
+            event={event}
+            isWasted={wastedSprays.has(event)}
+          />
         ))}
       </View>
       {remaining > 0 && (
