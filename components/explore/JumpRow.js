@@ -1,14 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getNode } from '../../airway/tree';
+import { THUMBNAILS } from '../../assets/thumbnails';
 import { radii, spacing } from '../../constants/theme';
 import useAnatomyNames from '../diagram/useAnatomyNames';
 import AppText from '../ui/AppText';
 import { useColors } from '../ui/ColorScheme';
+import OctagonImage from '../ui/OctagonImage';
 import Touchable from '../ui/Touchable';
+import useLayout from '../ui/useLayout';
+
+const THUMBNAIL_SIZES = { compact: 40, regular: 48 };
 
 export default function JumpRow({ nodeId, isSelected, onPress }) {
   const colors = useColors();
+  const { isCompact } = useLayout();
   const { getLabel, getShortLabel, getAnatomicalName } = useAnatomyNames();
   const surface = {
     backgroundColor: colors.surface,
@@ -23,6 +29,10 @@ export default function JumpRow({ nodeId, isSelected, onPress }) {
       onPress={() => onPress(nodeId)}
       style={[styles.row, surface]}
     >
+      <OctagonImage
+        source={THUMBNAILS[nodeId]}
+        size={THUMBNAIL_SIZES[isCompact ? 'compact' : 'regular']}
+      />
       <View style={styles.names}>
         <AppText variant="captionBold">{getShortLabel(nodeId)}</AppText>
         {getNode(nodeId).level === 'segmental' && (
@@ -37,7 +47,6 @@ export default function JumpRow({ nodeId, isSelected, onPress }) {
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -3,12 +3,20 @@ import { useCallback, useState } from 'react';
 
 import { getNode, isOnRoute } from '../../airway/tree';
 import { getLesion } from '../../simulation/lesion';
+import { createScopeAt } from '../../simulation/scope';
 import { createTour } from '../../simulation/tour';
 import { createLesionViewScope, createViewpointScope } from '../../simulation/viewpoint';
 import { useSettings } from '../../store/StoreProvider';
 import useFreeScope from '../scope/useFreeScope';
 
 const START_NODE_ID = 'CARINA';
+const TRACHEA_VIEW_DEPTH_MM = 35;
+
+/** The trachea is known by its wall, not by its opening, so it is shown from inside. */
+function createJumpScope(nodeId, options) {
+  if (nodeId !== 'TRACHEA') return createViewpointScope(nodeId, options);
+  return createScopeAt(nodeId, getNode(nodeId).entranceDepthMm + TRACHEA_VIEW_DEPTH_MM, options);
+}
 
 /** Whether a tip in `tipNodeId` is between the viewpoint of `target` and its entrance. */
 function isApproaching(tipNodeId, { nodeId, viewpointNodeId }) {
@@ -34,12 +42,12 @@ export default function useExploration({ params = {}, isPaused }) {
     createInitialScope: () =>
       lesion
         ? createLesionViewScope(lesion, { operatorPosition })
-        : createViewpointScope(requestedNodeId ?? START_NODE_ID, { operatorPosition }),
+        : createJumpScope(requestedNodeId ?? START_NODE_ID, { operatorPosition }),
   });
 
   const moveToViewpoint = useCallback(
     (targetNodeId, viewpointOwnerId = targetNodeId) => {
-      const viewpoint = createViewpointScope(viewpointOwnerId, { operatorPosition });
+      const viewpoint = createJumpScope(viewpointOwnerId, { operatorPosition });
       const isBronchus = getNode(targetNodeId).side !== 'C';
       setScope(viewpoint);
       setTarget(isBronchus ? { nodeId: targetNodeId, viewpointNodeId: viewpoint.nodeId } : null);
