@@ -1,6 +1,6 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 
-// A ceiling, not a reservation. AsyncStorage's default of 6 MB holds about 100 runs with replays.
+// A ceiling, not a reservation. AsyncStorage's default of 6 MB holds a few hundred runs at most.
 const DATABASE_SIZE_MB = 512;
 
 module.exports = function withAndroidDatabaseSize(config) {

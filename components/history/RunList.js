@@ -6,15 +6,17 @@ import { spacing } from '../../constants/theme';
 import { useHistory } from '../../store/StoreProvider';
 import AppText from '../ui/AppText';
 import Dialog from '../ui/Dialog';
+import useLayout from '../ui/useLayout';
 import HistoryRow from './HistoryRow';
 import RunCard from './RunCard';
 
-const INITIAL_ROW_COUNT = 6;
+const INITIAL_ROW_COUNTS = { phone: 6, tablet: 14 };
 const WINDOW_SIZE_SCREENS = 7;
 
 /** The virtualized list of runs below `header`, with confirmed deletion. */
 export default function RunList({ summaries, personalBestId, header, onOpen }) {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const deleteRun = useHistory((history) => history.deleteRun);
   const [summaryToDelete, setSummaryToDelete] = useState(null);
   const openSwipeableRef = useRef(null);
@@ -62,7 +64,7 @@ export default function RunList({ summaries, personalBestId, header, onOpen }) {
         data={summaries}
         renderItem={renderRow}
         ListHeaderComponent={listHeader}
-        initialNumToRender={INITIAL_ROW_COUNT}
+        initialNumToRender={isTablet ? INITIAL_ROW_COUNTS.tablet : INITIAL_ROW_COUNTS.phone}
         windowSize={WINDOW_SIZE_SCREENS}
         showsVerticalScrollIndicator={false}
         onScrollBeginDrag={() => closeOtherRow(null)}

@@ -115,7 +115,7 @@ export async function createTouchscreen(page) {
     );
   }
 
-  return { pressControl, tapControl, holdControl, dragRing, dragPad, dragView };
+  return { pressAt, pressControl, tapControl, holdControl, dragRing, dragPad, dragView };
 }
 
 /** Returns the angles that the pad and the ring display, in whole degrees. */
