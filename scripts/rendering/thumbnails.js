@@ -46,8 +46,8 @@ async function writeThumbnails() {
     })),
     PICTURES: [
       { name: 'title', frame: createCenterlineFrame('CARINA', 9), sizePx: CROP_SIZE_PX },
-      { name: 'basic', frame: createLesionFrame('polypoid', 'basic'), sizePx: 320 },
-      { name: 'standard', frame: createViewpointFrame('R_B1'), sizePx: 320 },
+      { name: 'basic', frame: createLesionFrame('polypoid', 'basic'), sizePx: 700 },
+      { name: 'standard', frame: createViewpointFrame('R_B1'), sizePx: 700 },
     ],
   };
   const pictures = Object.values(groups).flat();
