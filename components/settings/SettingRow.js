@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import IconTile from '../ui/IconTile';
 import LabelBlock from '../ui/LabelBlock';
+import useLayout from '../ui/useLayout';
 
-/** An icon and a label, with `accessory` beside them and `children` below. */
+/** A label with `accessory` beside it and `children` below. Small phones omit the icon. */
 export default function SettingRow({ icon, tone, label, description, accessory, children }) {
+  const { isCompact } = useLayout();
   return (
     <View style={styles.setting}>
       <View style={styles.heading}>
-        <IconTile icon={icon} tone={tone} />
+        {!isCompact && <IconTile icon={icon} tone={tone} />}
         <LabelBlock label={label} description={description} />
         {accessory}
       </View>

@@ -16,7 +16,7 @@ async function openHistory(page) {
 
 test('a swipe reveals Delete, and the run stays deleted after a relaunch', async ({ page }) => {
   await openHistory(page);
-  await expect(page.getByText('9 runs')).toBeVisible();
+  await expect(page.getByText('9 runs', { exact: true })).toBeVisible();
 
   const { x, y, width, height } = await page.getByTestId('history-row').first().boundingBox();
   const touchscreen = await createTouchscreen(page);
@@ -27,11 +27,11 @@ test('a swipe reveals Delete, and the run stays deleted after a relaunch', async
   await finger.lift();
   await page.getByRole('button', { name: 'Delete', exact: true }).tap();
   await page.getByTestId('confirm-delete').tap();
-  await expect(page.getByText('8 runs')).toBeVisible();
+  await expect(page.getByText('8 runs', { exact: true })).toBeVisible();
 
   await page.reload();
   await page.getByTestId('history-tile').tap();
-  await expect(page.getByText('8 runs')).toBeVisible();
+  await expect(page.getByText('8 runs', { exact: true })).toBeVisible();
 });
 
 test('a row opens the results of its run', async ({ page }) => {
