@@ -19,7 +19,7 @@ const toAlternatingRadians = (anglesDeg) => [
   ...anglesDeg.flatMap((angleDeg) => [toRadians(angleDeg), toRadians(-angleDeg)]),
 ];
 /** Turns tried for a label on screen: it slides along its rim, and never jumps across. */
-export const SLIDE_TURNS_RAD = toAlternatingRadians([0.5, 1, 2, 3, 5, 8, 12, 17, 24]);
+export const SLIDE_TURNS_RAD = toAlternatingRadians([0.5, 1, 2, 3, 5, 7, 10, 14]);
 /** Turns tried for a label that is about to appear. */
 export const SEARCH_TURNS_RAD = toAlternatingRadians(
   Array.from({ length: 18 }, (_, index) => (index + 1) * 10),
@@ -62,21 +62,27 @@ export function getLeaderBox({ x, y, width, height, anchorX, anchorY }) {
   };
 }
 
-function isFree(placement, { halfSize, boxes, outlines }) {
-  if (!isBoxInsideMask(placement, halfSize, MASK_MARGIN_PT)) return false;
+function isFree(placement, { halfSize, boxes, outlines, slack }) {
+  const box = {
+    ...placement,
+    width: placement.width + 2 * slack,
+    height: placement.height + 2 * slack,
+  };
+  if (!isBoxInsideMask(box, halfSize, MASK_MARGIN_PT)) return false;
   const leader = getLeaderBox(placement);
-  const overlapsBox = (box) =>
-    doBoxesOverlap(placement, box, LABEL_MARGIN_PT) || doBoxesOverlap(leader, box, LABEL_MARGIN_PT);
+  const overlapsBox = (other) =>
+    doBoxesOverlap(box, other, LABEL_MARGIN_PT) || doBoxesOverlap(leader, other, LABEL_MARGIN_PT);
   return (
     isInsideMask(placement.anchorX / halfSize, placement.anchorY / halfSize) &&
     !boxes.some(overlapsBox) &&
-    !outlines.some((outline) => doesBoxOverlapOutline(placement, outline))
+    !outlines.some((outline) => doesBoxOverlapOutline(box, outline))
   );
 }
 
 /**
  * Returns the first free placement of the label of `sighting` (`{ item, outline }`), trying each of `turnsRad`
- * from `startAngleRad`, or null. `space` holds `halfSize` and the `boxes` and `outlines` to avoid.
+ * from `startAngleRad`, or null. `space` holds `halfSize` , the `boxes` and `outlines` to avoid,
+ * and the `slack` in points that must stay free around the label.
  */
 export function findPlacement(sighting, startAngleRad, turnsRad, space) {
   for (let index = 0; index < turnsRad.length; index += 1) {

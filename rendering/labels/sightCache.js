@@ -9,37 +9,33 @@ const EXPIRY_FRACTION = 0.4;
 
 /**
  * Caches line-of-sight results, which cost more than the rest of a frame's labels together. Sight
- * depends only on the tip's position, so rotating and angulating cast no ray. A moving frame
- * refreshes one target; a resting tip catches up on one target a frame.
+ * depends only on the tip's position, so rotating and angulating cast no ray. An advancing tip
+ * refreshes one target a frame; a resting tip catches up at the same rate.
  */
 export function createSightCache() {
   const entries = new Map();
-  let camera = null;
-  let lesion = null;
-  let mode = 'exact';
+  let frame = null;
   let hasCastThisFrame = false;
 
   function isDue(entry, distanceMm) {
     if (!entry) return true;
-    const movedFraction = vec3.distance(entry.position, camera.position) / distanceMm;
+    const movedFraction = vec3.distance(entry.position, frame.camera.position) / distanceMm;
     if (movedFraction === 0) return false;
-    if (mode === 'exact' || movedFraction > EXPIRY_FRACTION) return true;
-    return !hasCastThisFrame && (mode === 'resting' || movedFraction > REFRESH_FRACTION);
+    if (frame.isExact || movedFraction > EXPIRY_FRACTION) return true;
+    return !hasCastThisFrame && (!frame.isAdvancing || movedFraction > REFRESH_FRACTION);
   }
 
   return {
-    /** `nextMode` is 'exact' (no cached result may be stale), 'resting' or 'moving'. */
-    beginFrame(nextCamera, nextLesion, nextMode) {
-      if (nextLesion !== lesion) entries.clear();
-      camera = nextCamera;
-      lesion = nextLesion;
-      mode = nextMode;
+    /** `nextFrame` is `{ camera, lesion, isExact, isAdvancing }`. An exact frame is never stale. */
+    beginFrame(nextFrame) {
+      if (nextFrame.lesion !== frame?.lesion) entries.clear();
+      frame = nextFrame;
       hasCastThisFrame = false;
     },
     isInSight(target, distanceMm) {
       if (isDue(entries.get(target.id), distanceMm)) {
-        const { position, nodeId } = camera;
-        const spheres = target.kind === 'lesion' ? undefined : lesion?.spheres;
+        const { position, nodeId } = frame.camera;
+        const spheres = target.kind === 'lesion' ? undefined : frame.lesion?.spheres;
         const canSee = (point) => hasLineOfSight(position, point, nodeId, spheres);
         // The next openings are named at a glimpse, and those beyond only when wholly in view.
         const { sightPoints, generation } = target;

@@ -4,7 +4,7 @@ import { computeEllipseAxes, projectOutline } from './outline';
 /** By generation: an opening is labelled within this many of its radii, where it is lit. */
 const MAX_DISTANCE_RADII = { 1: 11, 2: 8.5 };
 /** A second-generation opening is labelled only if it is this round, and this wide for its label. */
-const PLAIN_VIEW = { minRoundness: 0.6, minWidthPerLabelWidth: 0.85 };
+const PLAIN_VIEW = { minRoundness: 0.6, minWidthPerLabelWidth: 1 };
 /** These limits are relaxed by this factor for a label on screen, so that it does not flicker. */
 const HYSTERESIS = 1.12;
 /** A ring is drawn while its centre is within this image radius; the image edge is at 1. */

@@ -1,13 +1,17 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { radii, scopeColors } from '../../../constants/theme';
 import Icon from '../../ui/Icon';
 import LabelChip from './LabelChip';
+import { measureAnteriorMarker } from './labelMetrics';
 import { centerInView, HIDDEN_OFFSET_PT } from './overlayStyles';
 
 /** Travels along the edge of the view on the patient's anterior side, pointing outward. */
-export default function AnteriorMarker({ text, size, labelStyle, layout, viewSize }) {
+export default function AnteriorMarker({ layout, viewSize }) {
+  const { t } = useTranslation();
+  const { text, size, labelStyle, hasArrow } = measureAnteriorMarker(viewSize, t);
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = layout.get().anterior ?? { x: HIDDEN_OFFSET_PT, y: 0 };
     return { transform: [{ translateX: x }, { translateY: y }] };
@@ -28,9 +32,11 @@ export default function AnteriorMarker({ text, size, labelStyle, layout, viewSiz
         labelStyle={labelStyle}
         style={styles.chip}
         leadingIcon={
-          <Animated.View style={arrowStyle}>
-            <Icon name="arrow-forward" size={labelStyle.iconSize} />
-          </Animated.View>
+          hasArrow && (
+            <Animated.View style={arrowStyle}>
+              <Icon name="arrow-forward" size={labelStyle.iconSize} />
+            </Animated.View>
+          )
         }
       />
     </Animated.View>

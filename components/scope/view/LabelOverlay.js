@@ -5,15 +5,13 @@ import { getAimCaptionBox } from './AimCue';
 import AnteriorMarker from './AnteriorMarker';
 import CornerMask from './CornerMask';
 import { createLabelItems } from './labelItems';
-import { getLabelStyle, measureLabel } from './labelMetrics';
+import { getLabelStyle, measureAnteriorMarker } from './labelMetrics';
 import OpeningLabel from './OpeningLabel';
 import TargetRing from './TargetRing';
 import useLabelLayout from './useLabelLayout';
 
 const NO_NODE_IDS = [];
 const PRESSABLE_KINDS = ['opening', 'glottis'];
-/** The anterior marker is secondary, so it is styled as a label in a view this much smaller. */
-const ANTERIOR_SCALE = 0.5;
 
 /** Everything that follows the image. It re-renders when the tip enters another node. */
 function LabelOverlay({
@@ -32,18 +30,16 @@ function LabelOverlay({
   const markedLesion = useSyncExternalStore(channel.subscribe, () =>
     isLesionMarked ? channel.getSnapshot()?.lesion : null,
   );
-  const anteriorStyle = getLabelStyle(viewSize * ANTERIOR_SCALE);
 
   const scene = useMemo(() => {
     const options = { labelMode, knownNodeIds, visitedNodeIds, highlightedNodeId, markedLesion };
     return {
       viewSize,
       items: nodeId ? createLabelItems({ nodeId, viewSize, ...options }, t) : [],
-      anteriorSize: measureLabel(t('scope.anterior'), anteriorStyle, true),
+      anteriorSize: measureAnteriorMarker(viewSize, t).size,
       reservedBoxes: hasAimCue ? [getAimCaptionBox(viewSize, t)] : [],
     };
   }, [
-    anteriorStyle,
     hasAimCue,
     highlightedNodeId,
     knownNodeIds,
@@ -64,13 +60,7 @@ function LabelOverlay({
         <TargetRing key={target.id} target={target} layout={layout} viewSize={viewSize} />
       ))}
       {ringItems.length > 0 && <CornerMask viewSize={viewSize} />}
-      <AnteriorMarker
-        text={t('scope.anterior')}
-        size={scene.anteriorSize}
-        labelStyle={anteriorStyle}
-        layout={layout}
-        viewSize={viewSize}
-      />
+      <AnteriorMarker layout={layout} viewSize={viewSize} />
       {namedItems.map((item) => (
         <OpeningLabel
           key={item.target.id}

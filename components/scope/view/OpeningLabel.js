@@ -17,7 +17,7 @@ export default function OpeningLabel({ item, layout, viewSize, labelStyle, isSho
 
   const isPlaced = useDerivedValue(() => id in layout.get().labels);
   const opacity = useDerivedValue(() =>
-    isPlaced.get() ? withTiming(1, { duration: durationsMs.short }) : 0,
+    isPlaced.get() ? withTiming(1, { duration: durationsMs.medium }) : 0,
   );
   const chipStyle = useAnimatedStyle(() => {
     const { x, y } = layout.get().labels[id] ?? { x: HIDDEN_OFFSET_PT, y: 0 };

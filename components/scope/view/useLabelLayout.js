@@ -1,4 +1,3 @@
-import { quat, vec3 } from 'gl-matrix';
 import { useCallback, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -8,30 +7,24 @@ import useSnapshotListener from '../useSnapshotListener';
 
 const EMPTY_LAYOUT = { labels: {}, rings: {}, anterior: null };
 
-const isSamePose = (first, second) =>
-  vec3.exactEquals(first.position, second.position) &&
-  quat.exactEquals(first.orientation, second.orientation);
-
 function createLayoutPublisher(sharedLayout, setShownIds) {
   const tracker = createLabelTracker();
-  let previousCamera = null;
-  let settledKey = null;
+  let restingLayoutJson = null;
+  let shownIdsKey = null;
 
   return function publishLayout({ scope, timeMs, lesion }, scene) {
-    const camera = { ...getCamera(scope), position: [...scope.position] };
-    const layout = tracker.update({ camera, timeMs, lesion }, scene);
-    const isSettled = layout.isExact || isSamePose(camera, previousCamera);
-    previousCamera = camera;
-    sharedLayout.set(layout);
-    if (!isSettled) return;
+    const layout = tracker.update({ camera: getCamera(scope), timeMs, lesion }, scene);
+    // At rest the layout repeats, and setting it again would restyle every label on the UI thread.
+    const layoutJson = layout.isMoving ? null : JSON.stringify(layout);
+    if (layout.isMoving || layoutJson !== restingLayoutJson) sharedLayout.set(layout);
+    restingLayoutJson = layoutJson;
 
     const shownIds = Object.keys(layout.labels);
-    if (shownIds.join() === settledKey) return;
-    settledKey = shownIds.join();
+    if (layout.isMoving || shownIds.join() === shownIdsKey) return;
+    shownIdsKey = shownIds.join();
     setShownIds(shownIds);
   };
 }
-
 /**
  * Runs the label tracker on `scene` for each snapshot. `layout` is a shared value that follows every
  * frame. `shownIds` is React state for screen readers, which changes only while the scope is still.
