@@ -8,6 +8,7 @@ import OptionCard from '../components/ui/OptionCard';
 import Screen from '../components/ui/Screen';
 import Section from '../components/ui/Section';
 import SegmentedControl from '../components/ui/SegmentedControl';
+import useLayout from '../components/ui/useLayout';
 import { ROUTES } from '../constants/routes';
 
 const MODE_OPTIONS = [
@@ -18,6 +19,7 @@ const SIDE_VALUES = ['R', 'L', 'both'];
 
 export default function QuizSetupScreen({ navigation }) {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   const [mode, setMode] = useState('name');
   const [side, setSide] = useState('R');
   const sideOptions = SIDE_VALUES.map((value) => ({
@@ -25,6 +27,15 @@ export default function QuizSetupScreen({ navigation }) {
     label: t(`quiz.sides.${value}`),
     testID: `quiz-side-${value}`,
   }));
+  const startButton = (
+    <Button
+      isCompact={isShort}
+      icon="play"
+      label={t('quiz.start')}
+      testID="start-round-button"
+      onPress={() => navigation.navigate(ROUTES.quizRound, { mode, side })}
+    />
+  );
 
   return (
     <Screen
@@ -32,14 +43,8 @@ export default function QuizSetupScreen({ navigation }) {
       title={t('quiz.title')}
       subtitle={t('quiz.subtitle')}
       onBack={navigation.goBack}
-      footer={
-        <Button
-          icon="play"
-          label={t('quiz.start')}
-          testID="start-round-button"
-          onPress={() => navigation.navigate(ROUTES.quizRound, { mode, side })}
-        />
-      }
+      headerRight={isShort && startButton}
+      footer={!isShort && startButton}
     >
       <Columns>
         <>

@@ -14,12 +14,17 @@ const CHROME_HEIGHT = 140;
 
 export default function ComparisonFigure({ onNodePress }) {
   const { t } = useTranslation();
-  const { height } = useLayout();
+  const { height, isCompact } = useLayout();
   return (
     <Card style={styles.card}>
       <View style={styles.headings}>
         {SIDES.map((side) => (
-          <AppText key={side} variant="label" align="center" style={styles.heading}>
+          <AppText
+            key={side}
+            variant={isCompact ? 'captionBold' : 'label'}
+            align="center"
+            style={styles.heading}
+          >
             {t('explore.comparison.sideHeading', {
               side: t(`anatomy.sides.${side}`),
               total: countBronchi(side),

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { scopeColors, spacing } from '../../constants/theme';
 import { SIDES } from '../explore/bronchusGroups';
 import ColorScheme from '../ui/ColorScheme';
 import Sheet from '../ui/Sheet';
@@ -17,7 +17,7 @@ const CHROME_HEIGHT = 180;
 export default function PairSheet({ pair, onOpen, onDismiss }) {
   const { t } = useTranslation();
   const { width, height } = useLayout();
-  const columnWidth = (width - 2 * spacing.lg - spacing.sm) / 2;
+  const columnWidth = (width - 3 * spacing.sm) / 2;
   const size = Math.floor(Math.min(columnWidth, height - CHROME_HEIGHT, MAX_VIEW_SIZE));
 
   return (
@@ -40,5 +40,12 @@ export default function PairSheet({ pair, onOpen, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
-  views: { flexDirection: 'row', gap: spacing.sm },
+  // A band across the sheet, in the colour of the views' masked corners.
+  views: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    marginHorizontal: -spacing.lg,
+    padding: spacing.sm,
+    backgroundColor: scopeColors.background,
+  },
 });

@@ -3,15 +3,19 @@ import { View } from 'react-native';
 
 import AirwayDiagram, { DIAGRAM_ASPECT_RATIO } from './AirwayDiagram';
 
+/** Tall enough for the segment labels. A short window scrolls rather than lose them. */
+const MIN_HEIGHT = 200;
+
 /** An `AirwayDiagram` as wide as its container, and no taller than `maxHeight`. */
 export default function FittedDiagram({ maxHeight, ...diagramProps }) {
   const [width, setWidth] = useState(0);
-  const height = Math.min(width / DIAGRAM_ASPECT_RATIO, maxHeight);
+  const heightLimit = Math.max(maxHeight, MIN_HEIGHT);
+  const height = Math.min(width / DIAGRAM_ASPECT_RATIO, heightLimit);
   return (
     <View
       testID="fitted-diagram"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={{ width: '100%', aspectRatio: DIAGRAM_ASPECT_RATIO, maxHeight }}
+      style={{ width: '100%', aspectRatio: DIAGRAM_ASPECT_RATIO, maxHeight: heightLimit }}
     >
       {width > 0 && <AirwayDiagram width={width} height={height} {...diagramProps} />}
     </View>

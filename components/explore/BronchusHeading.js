@@ -7,7 +7,8 @@ import AppText from '../ui/AppText';
 
 /** A node's label, then its anatomical name where that says more, then `children`. */
 export default function BronchusHeading({ nodeId, children }) {
-  const { isCompact } = useScopeLayout();
+  const { isTablet, isLandscape, isCompact, panel } = useScopeLayout();
+  const isNarrow = isCompact || (isLandscape && !isTablet && !panel);
   const { getLabel, getAnatomicalName } = useAnatomyNames();
   const label = getLabel(nodeId);
   const anatomicalName = getAnatomicalName(nodeId);
@@ -17,13 +18,13 @@ export default function BronchusHeading({ nodeId, children }) {
       <AppText
         testID="current-node"
         accessibilityRole="header"
-        variant={isCompact ? 'heading' : 'title'}
+        variant={isNarrow ? 'heading' : 'title'}
         style={styles.text}
       >
         {label}
       </AppText>
       {anatomicalName !== label && (
-        <AppText variant={isCompact ? 'caption' : 'body'} isSecondary style={styles.text}>
+        <AppText variant={isNarrow ? 'caption' : 'body'} isSecondary style={styles.text}>
           {anatomicalName}
         </AppText>
       )}

@@ -12,7 +12,7 @@ import useLayout from '../ui/useLayout';
 
 const THUMBNAIL_SIZES = { compact: 40, regular: 48 };
 
-export default function JumpRow({ nodeId, isSelected, onPress }) {
+export default function JumpRow({ nodeId, isSelected, onPress, style }) {
   const colors = useColors();
   const { isCompact } = useLayout();
   const { getLabel, getShortLabel, getAnatomicalName } = useAnatomyNames();
@@ -27,7 +27,7 @@ export default function JumpRow({ nodeId, isSelected, onPress }) {
       accessibilityLabel={getLabel(nodeId)}
       aria-selected={isSelected}
       onPress={() => onPress(nodeId)}
-      style={[styles.row, surface]}
+      style={[styles.row, surface, style]}
     >
       <OctagonImage
         source={THUMBNAILS[nodeId]}

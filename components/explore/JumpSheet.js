@@ -4,26 +4,33 @@ import { StyleSheet, View } from 'react-native';
 import { lobeColors, spacing } from '../../constants/theme';
 import LegendLabel from '../diagram/LegendLabel';
 import Sheet from '../ui/Sheet';
+import useLayout from '../ui/useLayout';
 import { CENTRAL_NODE_IDS, getGroupNodes, LOBE_GROUPS, SIDES } from './bronchusGroups';
 import JumpRow from './JumpRow';
+
+const MIN_WIDTH_FOR_GRID = 720;
 
 /** Every bronchus, with equivalent lobes of the two lungs side by side. */
 export default function JumpSheet({ selectedNodeId, onSelect, onDismiss }) {
   const { t } = useTranslation();
+  const isTwoAcross = useLayout().width >= MIN_WIDTH_FOR_GRID;
 
   const renderGroup = (title, lobeGroup, nodeIds) => (
     <View key={title} style={styles.group}>
       <LegendLabel color={lobeColors[lobeGroup]} accessibilityRole="header">
         {title}
       </LegendLabel>
-      {nodeIds.map((nodeId) => (
-        <JumpRow
-          key={nodeId}
-          nodeId={nodeId}
-          isSelected={nodeId === selectedNodeId}
-          onPress={onSelect}
-        />
-      ))}
+      <View style={isTwoAcross ? styles.grid : styles.list}>
+        {nodeIds.map((nodeId) => (
+          <JumpRow
+            style={isTwoAcross && styles.gridCell}
+            key={nodeId}
+            nodeId={nodeId}
+            isSelected={nodeId === selectedNodeId}
+            onPress={onSelect}
+          />
+        ))}
+      </View>
     </View>
   );
 
@@ -55,5 +62,8 @@ export default function JumpSheet({ selectedNodeId, onSelect, onDismiss }) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: spacing.sm },
+  list: { gap: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  gridCell: { width: '49%' },
   group: { flex: 1, gap: spacing.xs },
 });

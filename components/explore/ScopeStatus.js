@@ -5,16 +5,21 @@ import useScopeLayout from '../scope/useScopeLayout';
 import AppText from '../ui/AppText';
 import BronchusHeading from './BronchusHeading';
 
+/** A longer message fits the smallest phones only in the smallest type. */
+const MAX_COMPACT_CAPTION_LENGTH = 60;
+
 /** Fills the status slot of a `ScopeLayout` with a node's names and one `message`. */
 export default function ScopeStatus({ nodeId, message }) {
-  const { isTablet } = useScopeLayout();
+  const { isTablet, isCompact } = useScopeLayout();
+  const phoneVariant =
+    isCompact && message.length > MAX_COMPACT_CAPTION_LENGTH ? 'micro' : 'caption';
   return (
     <View style={styles.status}>
       <BronchusHeading nodeId={nodeId} />
       <AppText
         testID="status-message"
         accessibilityLiveRegion="polite"
-        variant={isTablet ? 'body' : 'caption'}
+        variant={isTablet ? 'body' : phoneVariant}
         color={scopeColors.primaryText}
         maxFontSizeMultiplier={1}
       >

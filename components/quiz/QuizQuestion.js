@@ -32,14 +32,14 @@ export default function QuizQuestion({ mode, round, onBack }) {
       isDisabled: !isInBronchus,
       onPress: () => submitAnswer(getLocatedAnswer(channel.getSnapshot().scope, nodeId)),
     }),
-    createTool('carina', 'return-up-back', {
-      label: t('explore.toCarina'),
-      onPress: quizScope.returnToCarina,
-    }),
     createTool('give-up', 'flag', {
       label: t('quiz.find.giveUp'),
       variant: 'outline',
       onPress: () => submitAnswer(null),
+    }),
+    createTool('carina', 'return-up-back', {
+      label: t('explore.toCarina'),
+      onPress: quizScope.returnToCarina,
     }),
   ];
 

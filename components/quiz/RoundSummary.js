@@ -18,11 +18,29 @@ const MAX_DIAGRAM_HEIGHT = { phone: 220, tablet: 440 };
 /** The score of a finished round, and its answers with the missed ones first. */
 export default function RoundSummary({ subtitle, answers, onNodePress, onRestart, onDone }) {
   const { t } = useTranslation();
-  const { isTablet } = useLayout();
+  const { isTablet, isShort } = useLayout();
   const correctCount = countCorrectAnswers(answers);
   const missedFirst = [...answers].sort((first, second) => first.isCorrect - second.isCorrect);
   const colorByNodeId = Object.fromEntries(
     answers.map(({ nodeId, isCorrect }) => [nodeId, tones[isCorrect ? 'success' : 'danger'].solid]),
+  );
+  const actions = (
+    <View style={styles.actions}>
+      <Button
+        isCompact={isShort}
+        variant="secondary"
+        label={t('common.done')}
+        testID="round-done-button"
+        onPress={onDone}
+      />
+      <Button
+        isCompact={isShort}
+        label={t('quiz.summary.again')}
+        testID="another-round-button"
+        onPress={onRestart}
+        style={styles.mainAction}
+      />
+    </View>
   );
 
   return (
@@ -32,22 +50,8 @@ export default function RoundSummary({ subtitle, answers, onNodePress, onRestart
       title={t('quiz.summary.title')}
       subtitle={subtitle}
       onBack={onDone}
-      footer={
-        <View style={styles.actions}>
-          <Button
-            variant="secondary"
-            label={t('common.done')}
-            testID="round-done-button"
-            onPress={onDone}
-          />
-          <Button
-            label={t('quiz.summary.again')}
-            testID="another-round-button"
-            onPress={onRestart}
-            style={styles.mainAction}
-          />
-        </View>
-      }
+      headerRight={isShort && actions}
+      footer={!isShort && actions}
     >
       <Columns>
         <Card style={styles.score}>
@@ -81,5 +85,5 @@ export default function RoundSummary({ subtitle, answers, onNodePress, onRestart
 const styles = StyleSheet.create({
   score: { gap: spacing.xs },
   actions: { flexDirection: 'row', gap: spacing.sm },
-  mainAction: { flex: 1 },
+  mainAction: { flexGrow: 1 },
 });
