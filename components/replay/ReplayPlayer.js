@@ -11,7 +11,7 @@ import ReplayPanel from './ReplayPanel';
 import { createReplayStore } from './replayStore';
 import ReplayView from './ReplayView';
 
-const SIDE_COLUMN_WIDTHS = { compact: 276, regular: 352 };
+const SIDE_COLUMN_WIDTHS = { compact: 296, regular: 352 };
 
 /** Holds the frame loop, so that playing and pausing do not render the whole screen. */
 function ReplayLoop({ store }) {

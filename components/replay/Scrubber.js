@@ -15,23 +15,16 @@ import ScrubberTrack from './ScrubberTrack';
 const ACCESSIBILITY_STEPS_MS = { increment: 5000, decrement: -5000 };
 const ACCESSIBILITY_ACTIONS = Object.keys(ACCESSIBILITY_STEPS_MS).map((name) => ({ name }));
 
-/** A touch seeks at once and holds playback, which resumes when the finger lifts. */
 function createScrubGesture(store, width) {
-  const { durationMs, seek, play } = store.getState();
-  const seekToTouch = ({ x }) => seek(getTimeAtX(x, durationMs, width), false);
-  let wasPlaying = false;
+  const { durationMs, beginScrub, seek, endScrub } = store.getState();
   return Gesture.Pan()
     .withTestId('replay-scrubber')
     .runOnJS(true)
+    .enabled(width !== undefined)
     .minDistance(0)
-    .onBegin((event) => {
-      wasPlaying = store.getState().isPlaying;
-      seekToTouch(event);
-    })
-    .onUpdate(seekToTouch)
-    .onFinalize(() => {
-      if (wasPlaying && !store.getState().isAtEnd) play();
-    });
+    .onBegin(({ x }) => beginScrub(getTimeAtX(x, durationMs, width)))
+    .onUpdate(({ x }) => seek(getTimeAtX(x, durationMs, width)))
+    .onFinalize(() => endScrub());
 }
 
 export default function Scrubber({ store, run, hasLegend }) {
@@ -40,10 +33,7 @@ export default function Scrubber({ store, run, hasLegend }) {
   const width = size?.width;
   const { channel, durationMs, skip } = store.getState();
   const elapsedSeconds = useStore(store, (state) => state.elapsedSeconds);
-  const gesture = useMemo(
-    () => createScrubGesture(store, width).enabled(width !== undefined),
-    [store, width],
-  );
+  const gesture = useMemo(() => createScrubGesture(store, width), [store, width]);
   const position = formatDuration(elapsedSeconds * 1000);
   const duration = formatDuration(durationMs);
 

@@ -27,6 +27,7 @@ export function createReplayStore({ run, replay, momentMs }) {
   let positionMs = 0;
   let stopMs = durationMs;
   let unpublishedMs = 0;
+  let wasPlayingBeforeScrub = false;
 
   function moveTo(timeMs) {
     positionMs = clamp(timeMs, 0, durationMs);
@@ -87,6 +88,13 @@ export function createReplayStore({ run, replay, momentMs }) {
       cycleSpeed: () => set({ speed: SPEEDS[(SPEEDS.indexOf(get().speed) + 1) % SPEEDS.length] }),
       seek,
       skip: (deltaMs) => seek(positionMs + deltaMs),
+
+      /** Seeks and holds playback, which `endScrub` resumes. */
+      beginScrub(timeMs) {
+        wasPlayingBeforeScrub = get().isPlaying;
+        seek(timeMs, false);
+      },
+      endScrub: () => publishState(wasPlayingBeforeScrub),
 
       seekPreviousEvent() {
         const graceMs = get().isPlaying ? PREVIOUS_EVENT_GRACE_MS * get().speed : 0;

@@ -35,8 +35,8 @@ function getKeyFigures({ visitedNodeIds, peakCough, minSpO2 }, t) {
 /** The measurements that the score card shows for a completed run. */
 function getCounters({ elapsedMs, contactCount, biopsySuccess }, t) {
   return [
-    { label: t('results.score.time'), value: formatDuration(elapsedMs) },
-    { label: t('results.score.contacts'), value: contactCount },
+    { label: t('results.score.time'), value: formatDuration(elapsedMs), testID: 'abandoned-time' },
+    { label: t('results.score.contacts'), value: contactCount, testID: 'abandoned-contacts' },
     {
       label: t('results.score.biopsy'),
       value: t(biopsySuccess ? 'results.score.hit' : 'results.score.missed'),
