@@ -20,12 +20,16 @@ export function createFreeScope(initialScope, initialLesion) {
     channel.publish({ scope, timeMs, lesion, effects });
   }
 
+  function discardInput() {
+    channel.release();
+    channel.takeInput();
+  }
+
   function setScope(nextScope) {
     scope = nextScope;
     playback = null;
     effectState = createEffectState();
-    channel.release();
-    channel.takeInput();
+    discardInput();
     publishSnapshot();
   }
 
@@ -42,6 +46,7 @@ export function createFreeScope(initialScope, initialLesion) {
   publishSnapshot();
   return {
     channel,
+    discardInput,
     setScope,
     getScope: () => scope,
     isTouring: () => playback !== null,

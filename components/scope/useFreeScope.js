@@ -29,6 +29,9 @@ export default function useFreeScope({
 
   useEffect(() => freeScope.setLesion(lesion), [freeScope, lesion]);
 
+  // A drag that continued during a pause must not apply when the pause ends.
+  useEffect(() => freeScope.discardInput(), [freeScope, isPaused]);
+
   useFrameLoop((deltaMs) => {
     const outcome = freeScope.step(deltaMs);
     statusStore.setState(readStatus(freeScope));

@@ -9,8 +9,11 @@ import { renderScope } from '../../support/renderScope';
 
 const TOUR_TIMEOUT_MS = 30000;
 
-function FreeScope({ ref }) {
-  const freeScope = useFreeScope({ createInitialScope: () => createScopeAt('TRACHEA', 80) });
+function FreeScope({ ref, isPaused }) {
+  const freeScope = useFreeScope({
+    createInitialScope: () => createScopeAt('TRACHEA', 80),
+    isPaused,
+  });
   useImperativeHandle(ref, () => freeScope);
   return null;
 }
@@ -40,6 +43,16 @@ test('a contact does not vibrate while haptics are off', async () => {
   await advanceIntoWall(app);
 
   expect(app.haptics.playContact).not.toHaveBeenCalled();
+});
+
+test('input given during a pause is discarded', async () => {
+  const { ref, channel, rerender, advanceTime } = await renderFreeScope();
+  await rerender(<FreeScope ref={ref} isPaused />);
+  channel.rotate(40);
+  await rerender(<FreeScope ref={ref} />);
+  await advanceTime(100);
+
+  expect(channel.getSnapshot().scope.rotationDeg).toBe(0);
 });
 
 test('setScope publishes the pose and its node without waiting for a frame', async () => {
