@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import ComparisonFigure from '../components/compare/ComparisonFigure';
 import { findPair, getGroupPair } from '../components/compare/comparisonPairs';
@@ -11,12 +10,31 @@ import { LOBE_GROUPS } from '../components/explore/bronchusGroups';
 import Columns from '../components/ui/Columns';
 import Screen from '../components/ui/Screen';
 import Section from '../components/ui/Section';
+import useLayout from '../components/ui/useLayout';
 import { ROUTES } from '../constants/routes';
-import { spacing } from '../constants/theme';
 
 export default function CompareScreen({ navigation }) {
   const { t } = useTranslation();
   const [pair, setPair] = useState(null);
+  const { isLandscape } = useLayout();
+
+  const figure = <ComparisonFigure onNodePress={(nodeId) => setPair(findPair(nodeId))} />;
+  const pairRows = (
+    <Section title={t('explore.comparison.pairsTitle')}>
+      {LOBE_GROUPS.map((lobeGroup) => (
+        <PairRow
+          key={lobeGroup}
+          lobeGroup={lobeGroup}
+          onPress={() => setPair(getGroupPair(lobeGroup))}
+        />
+      ))}
+    </Section>
+  );
+  const differences = (
+    <Section title={t('explore.comparison.differencesTitle')}>
+      <DifferenceList lobeGroups={LOBE_GROUPS} />
+    </Section>
+  );
 
   return (
     <Screen
@@ -25,21 +43,23 @@ export default function CompareScreen({ navigation }) {
       subtitle={t('explore.comparison.subtitle')}
       onBack={navigation.goBack}
     >
-      <Columns>
-        <ComparisonFigure onNodePress={(nodeId) => setPair(findPair(nodeId))} />
-        <View style={styles.list}>
-          {LOBE_GROUPS.map((lobeGroup) => (
-            <PairRow
-              key={lobeGroup}
-              lobeGroup={lobeGroup}
-              onPress={() => setPair(getGroupPair(lobeGroup))}
-            />
-          ))}
-          <Section title={t('explore.comparison.differencesTitle')}>
-            <DifferenceList lobeGroups={LOBE_GROUPS} />
-          </Section>
-        </View>
-      </Columns>
+      {isLandscape ? (
+        <Columns>
+          {figure}
+          <>
+            {pairRows}
+            {differences}
+          </>
+        </Columns>
+      ) : (
+        <>
+          {figure}
+          <Columns>
+            {pairRows}
+            {differences}
+          </Columns>
+        </>
+      )}
       {pair && (
         <PairSheet
           pair={pair}
@@ -50,7 +70,3 @@ export default function CompareScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
-});

@@ -19,7 +19,7 @@ const SIDE_VALUES = ['R', 'L', 'both'];
 
 export default function QuizSetupScreen({ navigation }) {
   const { t } = useTranslation();
-  const { isShort } = useLayout();
+  const { isLandscape, isShort } = useLayout();
   const [mode, setMode] = useState('name');
   const [side, setSide] = useState('R');
   const sideOptions = SIDE_VALUES.map((value) => ({
@@ -36,6 +36,32 @@ export default function QuizSetupScreen({ navigation }) {
       onPress={() => navigation.navigate(ROUTES.quizRound, { mode, side })}
     />
   );
+  const modeSection = (
+    <Section title={t('quiz.modeTitle')} accessibilityRole="radiogroup">
+      {MODE_OPTIONS.map(({ value, icon, tone }) => (
+        <OptionCard
+          key={value}
+          testID={`quiz-mode-${value}`}
+          title={t(`quiz.modes.${value}.title`)}
+          description={t(`quiz.modes.${value}.description`)}
+          icon={icon}
+          tone={tone}
+          isSelected={mode === value}
+          onPress={() => setMode(value)}
+        />
+      ))}
+    </Section>
+  );
+  const sideSection = (
+    <Section title={t('quiz.sideTitle')}>
+      <SegmentedControl options={sideOptions} value={side} onChange={setSide} />
+    </Section>
+  );
+  const progressSection = (
+    <Section title={t('quiz.progress.title')}>
+      <MasteryCard onNodePress={(nodeId) => navigation.navigate(ROUTES.exploration, { nodeId })} />
+    </Section>
+  );
 
   return (
     <Screen
@@ -46,32 +72,23 @@ export default function QuizSetupScreen({ navigation }) {
       headerRight={isShort && startButton}
       footer={!isShort && startButton}
     >
-      <Columns>
+      {isLandscape ? (
+        <Columns>
+          <>
+            {modeSection}
+            {sideSection}
+          </>
+          {progressSection}
+        </Columns>
+      ) : (
         <>
-          <Section title={t('quiz.modeTitle')} accessibilityRole="radiogroup">
-            {MODE_OPTIONS.map(({ value, icon, tone }) => (
-              <OptionCard
-                key={value}
-                testID={`quiz-mode-${value}`}
-                title={t(`quiz.modes.${value}.title`)}
-                description={t(`quiz.modes.${value}.description`)}
-                icon={icon}
-                tone={tone}
-                isSelected={mode === value}
-                onPress={() => setMode(value)}
-              />
-            ))}
-          </Section>
-          <Section title={t('quiz.sideTitle')}>
-            <SegmentedControl options={sideOptions} value={side} onChange={setSide} />
-          </Section>
+          <Columns>
+            {modeSection}
+            {sideSection}
+          </Columns>
+          {progressSection}
         </>
-        <Section title={t('quiz.progress.title')}>
-          <MasteryCard
-            onNodePress={(nodeId) => navigation.navigate(ROUTES.exploration, { nodeId })}
-          />
-        </Section>
-      </Columns>
+      )}
     </Screen>
   );
 }

@@ -11,10 +11,13 @@ import { countBronchi } from './comparisonPairs';
 
 /** Points of the window's height that the screen's header and the card's own text take. */
 const CHROME_HEIGHT = 140;
+/** In portrait the pairs follow below, so the diagram takes only this share of the height. */
+const PORTRAIT_HEIGHT_SHARE = 0.55;
 
 export default function ComparisonFigure({ onNodePress }) {
   const { t } = useTranslation();
-  const { height, isCompact } = useLayout();
+  const { height, isCompact, isLandscape } = useLayout();
+  const maxHeight = isLandscape ? height - CHROME_HEIGHT : height * PORTRAIT_HEIGHT_SHARE;
   return (
     <Card style={styles.card}>
       <View style={styles.headings}>
@@ -32,7 +35,7 @@ export default function ComparisonFigure({ onNodePress }) {
           </AppText>
         ))}
       </View>
-      <FittedDiagram maxHeight={height - CHROME_HEIGHT} onNodePress={onNodePress} />
+      <FittedDiagram maxHeight={maxHeight} onNodePress={onNodePress} />
     </Card>
   );
 }

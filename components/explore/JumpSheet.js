@@ -14,6 +14,7 @@ const MIN_WIDTH_FOR_GRID = 720;
 export default function JumpSheet({ selectedNodeId, onSelect, onDismiss }) {
   const { t } = useTranslation();
   const isTwoAcross = useLayout().width >= MIN_WIDTH_FOR_GRID;
+  const pairStyle = [styles.pair, isTwoAcross && styles.widePair];
 
   const renderGroup = (title, lobeGroup, nodeIds) => (
     <View key={title} style={styles.group}>
@@ -43,7 +44,7 @@ export default function JumpSheet({ selectedNodeId, onSelect, onDismiss }) {
       onDismiss={onDismiss}
     >
       {LOBE_GROUPS.map((lobeGroup) => (
-        <View key={lobeGroup} style={styles.pair}>
+        <View key={lobeGroup} style={pairStyle}>
           {SIDES.map((side) =>
             renderGroup(
               t(`explore.groups.${side}.${lobeGroup}`),
@@ -53,8 +54,9 @@ export default function JumpSheet({ selectedNodeId, onSelect, onDismiss }) {
           )}
         </View>
       ))}
-      <View style={styles.pair}>
+      <View style={pairStyle}>
         {renderGroup(t('explore.groups.C'), 'central', CENTRAL_NODE_IDS)}
+        <View style={styles.group} />
       </View>
     </Sheet>
   );
@@ -62,8 +64,9 @@ export default function JumpSheet({ selectedNodeId, onSelect, onDismiss }) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: spacing.sm },
+  widePair: { gap: spacing.xl },
   list: { gap: spacing.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  gridCell: { width: '49%' },
+  gridCell: { width: '48.5%' },
   group: { flex: 1, gap: spacing.xs },
 });

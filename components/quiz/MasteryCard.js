@@ -20,7 +20,7 @@ const MASTERY_COLORS = {
   missed: tones.danger.solid,
   new: lightColors.borderStrong,
 };
-const MAX_DIAGRAM_HEIGHT = { phone: 280, tablet: 440 };
+const MAX_DIAGRAM_HEIGHT = { phone: 280, tablet: 480 };
 
 /** Colours each quiz node by mastery. A trunk that is never asked continues its parent's colour. */
 function computeNodeColors(progress) {
