@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import ReplayPlayer from '../components/replay/ReplayPlayer';
-import LoadingIndicator from '../components/results/LoadingIndicator';
 import useStoredRecord from '../components/results/useStoredRecord';
 import useStoredRun from '../components/results/useStoredRun';
+import LoadingIndicator from '../components/ui/LoadingIndicator';
 import Screen from '../components/ui/Screen';
 import StateMessage from '../components/ui/StateMessage';
 import { useHistory } from '../store/StoreProvider';

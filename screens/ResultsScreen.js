@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import Debrief from '../components/results/Debrief';
-import LoadingIndicator from '../components/results/LoadingIndicator';
 import ReplayButton from '../components/results/ReplayButton';
 import ResultsActions from '../components/results/ResultsActions';
 import useRunSubtitle from '../components/results/useRunSubtitle';
 import useStoredRun from '../components/results/useStoredRun';
+import LoadingIndicator from '../components/ui/LoadingIndicator';
 import Screen from '../components/ui/Screen';
 import StateMessage from '../components/ui/StateMessage';
 import useLayout from '../components/ui/useLayout';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import useMeasuredSize from '../results/useMeasuredSize';
 import EndoscopeView from '../scope/EndoscopeView';
+import useMeasuredSize from '../ui/useMeasuredSize';
 
 /** The endoscopic view, as the largest square that fits its box. */
 export default function ReplayView({ store }) {

@@ -8,8 +8,8 @@ import { MIN_TOUCH_TARGET } from '../../constants/theme';
 import { formatDuration } from '../../utils/format';
 import EventLegend from '../results/EventLegend';
 import { getTimeAtX } from '../results/EventMarks';
-import useMeasuredSize from '../results/useMeasuredSize';
 import AppText from '../ui/AppText';
+import useMeasuredSize from '../ui/useMeasuredSize';
 import ScrubberTrack from './ScrubberTrack';
 
 const ACCESSIBILITY_STEPS_MS = { increment: 5000, decrement: -5000 };

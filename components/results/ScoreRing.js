@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { lightColors } from '../../constants/theme';
+import { lightColors, spacing } from '../../constants/theme';
 import { MAX_SCORES } from '../../simulation/scoring';
 import AppText from '../ui/AppText';
 
 const STROKE_FRACTION = 0.09;
+/** Font size of the total as a fraction of the ring's diameter, at which three digits fit. */
+const TOTAL_FONT_FRACTION = 0.32;
 
 export default function ScoreRing({ total, size, color }) {
   const { t } = useTranslation();
@@ -16,6 +18,8 @@ export default function ScoreRing({ total, size, color }) {
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
+  const fontSize = Math.round(size * TOTAL_FONT_FRACTION);
+  const totalStyle = { fontSize, lineHeight: fontSize + spacing.sm };
 
   return (
     <View
@@ -35,7 +39,7 @@ export default function ScoreRing({ total, size, color }) {
           />
         )}
       </Svg>
-      <AppText variant="display" allowFontScaling={false} testID="total-score">
+      <AppText variant="display" allowFontScaling={false} style={totalStyle} testID="total-score">
         {total}
       </AppText>
       <AppText variant="micro" isSecondary allowFontScaling={false} style={styles.maximum}>
@@ -47,5 +51,5 @@ export default function ScoreRing({ total, size, color }) {
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },
-  maximum: { marginTop: -4, marginBottom: 4 },
+  maximum: { marginTop: -spacing.xs, marginBottom: spacing.xs },
 });

@@ -8,10 +8,10 @@ import { MAX_SEDATION_GAUGE, SEDATED_LEVEL } from '../../simulation/sedation';
 import { getVitalsSeries } from '../../simulation/vitals';
 import { formatDuration } from '../../utils/format';
 import AppText from '../ui/AppText';
+import useMeasuredSize from '../ui/useMeasuredSize';
 import EventLegend from './EventLegend';
 import EventMarks from './EventMarks';
 import TitledCard from './TitledCard';
-import useMeasuredSize from './useMeasuredSize';
 import VitalsTrace, { AXIS_WIDTH } from './VitalsTrace';
 
 const TIME_LABEL_FRACTIONS = [0, 0.5, 1];

@@ -26,6 +26,6 @@ export function openNewestRun() {
 export async function renderStoredResults(sessions, appOptions) {
   const app = await renderHistory({ entries: createSessionEntries(sessions), ...appOptions });
   await openNewestRun();
-  layOutViews(['airway-diagram-box', 'vitals-chart']);
+  layOutViews(['fitted-diagram', 'vitals-chart']);
   return app;
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useColors } from '../ui/ColorScheme';
+import { useColors } from './ColorScheme';
 
 export default function LoadingIndicator() {
   const { t } = useTranslation();
