@@ -7,7 +7,11 @@ import HoldButton from './HoldButton';
 import RotationRing from './RotationRing';
 import ToolButton from './ToolButton';
 
-/** The pad, the ring, the holds and the tool rail, each at its rectangle of the scope layout. */
+/**
+ * The pad, the ring, the holds and the tool rail, each at its rectangle of the scope layout.
+ * `highlightedControl` is 'pad', 'ring', 'advance', 'withdraw' or the key of a tool. A tool is
+ * `{ key, icon, label, caption, onPress, isDisabled, onDisabledPress, variant, testID }`.
+ */
 export default function ScopeControls({
   channel,
   tools,
@@ -22,11 +26,13 @@ export default function ScopeControls({
   const toolFrames = layout.rail ? computeToolFrames(layout.rail, tools) : [];
   const { rotationSign, angulationSign } = getHintSigns(steeringHint);
 
+  const isInteractive = isScreenActive && !isDisabled;
+
   const getControlProps = (name) => ({
     channel,
     frame: layout[name],
-    isHighlighted: highlightedControl === name,
-    isDisabled: isDisabled || !isScreenActive,
+    isHighlighted: isInteractive && highlightedControl === name,
+    isDisabled: !isInteractive,
   });
 
   return (
@@ -45,7 +51,7 @@ export default function ScopeControls({
           key={tool.key}
           tool={tool}
           frame={toolFrames[index]}
-          isHighlighted={tool.isHighlighted ?? highlightedControl === tool.key}
+          isHighlighted={isInteractive && (tool.isHighlighted ?? highlightedControl === tool.key)}
           isScreenDisabled={isDisabled}
         />
       ))}

@@ -3,17 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { radii, scopeColors, typography } from '../../../constants/theme';
 import AppText from '../../ui/AppText';
 import TapArea from '../TapArea';
-import { estimateTextWidth } from '../textWidth';
 import Highlight from './Highlight';
+import { countLines, wrapList } from './toolText';
 
 const ICON_HEIGHTS = { micro: 20, caption: 26 };
 const PADDING = 2;
 const MIN_WIDTH_FOR_LARGE_TEXT = 104;
 const DISABLED_ICON_OPACITY = 0.4;
-
-function countLines(text, fontSize, maxWidth) {
-  return text ? Math.ceil(estimateTextWidth(text, fontSize) / maxWidth) : 0;
-}
 
 /** One tool of the rail. The text has priority: the icon is omitted when both do not fit. */
 export default function ToolButton({ tool, frame, isHighlighted, isScreenDisabled }) {
@@ -22,9 +18,11 @@ export default function ToolButton({ tool, frame, isHighlighted, isScreenDisable
 
   const textVariant = frame.width < MIN_WIDTH_FOR_LARGE_TEXT ? 'micro' : 'caption';
   const { fontSize, lineHeight } = typography[textVariant];
+  const textWidth = frame.width - 2 * PADDING;
+  const labelLineCount = countLines(label, fontSize, textWidth);
+  const captionLines = wrapList(caption ?? '', fontSize, textWidth);
+  const lineCount = labelLineCount + captionLines.length;
   const maxLineCount = Math.floor(frame.height / lineHeight);
-  const labelLineCount = countLines(label, fontSize, frame.width);
-  const lineCount = labelLineCount + countLines(caption, fontSize, frame.width);
   const hasRoomForIcon =
     lineCount * lineHeight + ICON_HEIGHTS[textVariant] + PADDING <= frame.height;
   const textProps = { variant: textVariant, align: 'center', allowFontScaling: false };
@@ -49,7 +47,7 @@ export default function ToolButton({ tool, frame, isHighlighted, isScreenDisable
           color={isDisabled ? scopeColors.textSecondary : scopeColors.primaryText}
           numberOfLines={Math.max(maxLineCount - labelLineCount, 1)}
         >
-          {caption}
+          {captionLines.join('\n')}
         </AppText>
       ) : null}
       {isHighlighted && <Highlight borderRadius={radii.sm} controlTestID={testID} />}

@@ -2,7 +2,7 @@ import { MIN_TOUCH_TARGET, spacing } from '../../../constants/theme';
 import { splitRows } from './rectangles';
 
 const MAX_TOOL_HEIGHT = 96;
-const CAPTIONED_TOOL_WEIGHT = 4;
+const CAPTIONED_TOOL_WEIGHT = 3;
 const MIN_HEIGHT_PER_TOOL_FOR_WIDE_GAP = 58;
 
 /**
@@ -16,8 +16,7 @@ export function computeToolFrames(rail, tools) {
   const height = Math.min(rail.height, tools.length * MAX_TOOL_HEIGHT + gapsHeight);
   const spareHeight = height - gapsHeight - tools.length * MIN_TOUCH_TARGET;
 
-  const isTight = spareHeight < (tools.length * MIN_TOUCH_TARGET) / 2;
-  const weights = tools.map((tool) => (isTight && 'caption' in tool ? CAPTIONED_TOOL_WEIGHT : 1));
+  const weights = tools.map((tool) => ('caption' in tool ? CAPTIONED_TOOL_WEIGHT : 1));
   const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
   return splitRows(
     { ...rail, top: rail.top + rail.height - height, height },
