@@ -1,7 +1,7 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 
 import EndExamDialog from '../components/procedure/EndExamDialog';
+import KeepAwake from '../components/procedure/KeepAwake';
 import PauseMenu from '../components/procedure/PauseMenu';
 import ProcedureLayout from '../components/procedure/ProcedureLayout';
 import useProcedureNavigation from '../components/procedure/useProcedureNavigation';
@@ -16,7 +16,6 @@ export default function ProcedureScreen() {
   const continueCase = useProcedure((state) => state.continueCase);
   const [isEnding, setIsEnding] = useState(false);
 
-  useKeepAwake();
   useProcedureNavigation();
   useFrameLoop(stepCase, tutorialSeen && !isPaused);
 
@@ -35,6 +34,7 @@ export default function ProcedureScreen() {
   return (
     <>
       <ProcedureLayout onEndExamPress={askToEndExam} />
+      {!isPaused && <KeepAwake />}
       {isPaused && (isEnding ? <EndExamDialog onCancel={cancelEndExam} /> : <PauseMenu />)}
     </>
   );

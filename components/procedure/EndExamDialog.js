@@ -27,6 +27,16 @@ export default function EndExamDialog({ onCancel }) {
   });
   const getStatusProps = (isDone) =>
     isDone ? { icon: 'checkmark', tone: 'success' } : { icon: 'alert', tone: 'warning' };
+  const endAction = {
+    label: t('procedure.endExam.confirm'),
+    testID: 'confirm-end-exam-button',
+    onPress: endExam,
+  };
+  const cancelAction = {
+    label: t('procedure.endExam.cancel'),
+    testID: 'keep-going-button',
+    onPress: onCancel,
+  };
 
   return (
     <Dialog
@@ -35,15 +45,9 @@ export default function EndExamDialog({ onCancel }) {
       title={t('procedure.endExam.title')}
       message={t(isComplete ? 'procedure.endExam.complete' : 'procedure.endExam.incomplete')}
       onDismiss={onCancel}
-      actions={[
-        {
-          label: t('procedure.endExam.confirm'),
-          variant: isComplete ? 'primary' : 'danger',
-          testID: 'confirm-end-exam-button',
-          onPress: endExam,
-        },
-        { label: t('procedure.endExam.cancel'), testID: 'keep-going-button', onPress: onCancel },
-      ]}
+      actions={
+        isComplete ? [endAction, cancelAction] : [cancelAction, { ...endAction, variant: 'danger' }]
+      }
     >
       <InfoRow
         {...getStatusProps(isInspected)}

@@ -21,7 +21,7 @@ export default function GuideText() {
     node: nodeId && getLabel(nodeId),
     zone: zone && getZoneName(zone),
   });
-  useAnnouncement(sentence);
+  useAnnouncement(sentence, { isQueued: true });
 
   return (
     <AppText testID="guide-instruction" {...messageProps} color={scopeColors.primaryText}>

@@ -8,6 +8,7 @@ import useAnatomyNames from '../diagram/useAnatomyNames';
 import { estimateTextWidth } from '../scope/textWidth';
 import AppText from '../ui/AppText';
 import Pill from '../ui/Pill';
+import useAnnouncement from './useAnnouncement';
 import useStatusStyle from './useStatusStyle';
 
 const PILLS_WIDTH = 130;
@@ -31,6 +32,10 @@ export default function LocationHeading() {
   const visitedCount = useProcedure(({ readouts }) => readouts.visitedSegmentCount);
   const sessionState = useProcedure(({ readouts }) => readouts.state);
   const name = knownNodeId ? getLabel(knownNodeId) : t('procedure.location.unconfirmed');
+  const stateName = t(`procedure.states.${sessionState}`);
+  useAnnouncement(name, { isQueued: true });
+  useAnnouncement(stateName, { isQueued: true });
+
   const nameWidth = estimateTextWidth(name, typography[headingVariant].fontSize, 'bold');
   const isNameTooWide =
     nameWidth > (isStacked ? width * STACKED_WRAP_CAPACITY : width - PILLS_WIDTH);
@@ -63,7 +68,7 @@ export default function LocationHeading() {
         />
         <Pill
           testID="session-state"
-          label={t(`procedure.states.${sessionState}`)}
+          label={stateName}
           tone={STATE_TONES[sessionState]}
           style={styles.pill}
         />

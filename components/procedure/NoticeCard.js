@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { radii, scopeColors, spacing, tones } from '../../constants/theme';
+import { durationsMs, radii, scopeColors, spacing, tones } from '../../constants/theme';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import useAnnouncement from './useAnnouncement';
 
+const ENTERING = FadeIn.duration(durationsMs.short);
 const SIZES = [
   { minViewSize: 500, iconSize: 22, title: 'label', detail: 'caption', padding: spacing.sm },
   { minViewSize: 340, iconSize: 16, title: 'captionBold', detail: 'micro', padding: spacing.xs },
@@ -17,7 +19,8 @@ export default function NoticeCard({ title, detail, icon, tone, viewSize, testID
   const size = SIZES.find(({ minViewSize }) => viewSize >= minViewSize);
   const color = tones[tone].onDark;
   return (
-    <View
+    <Animated.View
+      entering={ENTERING}
       accessible
       testID={testID}
       style={[
@@ -38,7 +41,7 @@ export default function NoticeCard({ title, detail, icon, tone, viewSize, testID
           </AppText>
         ) : null}
       </View>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -50,9 +50,9 @@ function NoticeStack({ viewSize }) {
           viewSize={viewSize}
         />
       )}
-      {visibleNotices.map(({ topic, key, params, hasDetail, icon, tone }) => (
+      {visibleNotices.map(({ expiresAtMs, key, params, hasDetail, icon, tone }) => (
         <NoticeCard
-          key={topic}
+          key={`${key}-${expiresAtMs}`}
           testID="notice"
           title={translateNotice(key, params)}
           detail={hasDetail && translateNotice(`${key}Detail`, params)}

@@ -1,9 +1,16 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has the screen reader speak `text` when it changes. An empty `text` is skipped. */
-export default function useAnnouncement(text) {
+/**
+ * Has the screen reader speak `text` when it changes. On iOS an announcement cuts off the one
+ * before it, unless `isQueued`.
+ */
+export default function useAnnouncement(text, { isQueued = false } = {}) {
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (isQueued && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+    } else {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [isQueued, text]);
 }
