@@ -5,6 +5,9 @@ import { spacing } from '../../constants/theme';
 import { useHistory, useSettings, useStorageStatus } from '../../store/StoreProvider';
 import StorageToast from './StorageToast';
 
+// Leaves Back, Pause and the patient's readouts uncovered.
+const HEADER_CLEARANCE = 64;
+
 /** Announces each new storage problem over any screen. History and Settings keep listing it. */
 export default function StorageNotice() {
   const insets = useSafeAreaInsets();
@@ -17,7 +20,7 @@ export default function StorageNotice() {
   const hasNewUnreadable =
     isHistoryLoaded && unreadableCount > 0 && unreadableCount !== acknowledgedCount;
   const position = {
-    top: insets.top + spacing.sm,
+    top: insets.top + HEADER_CLEARANCE,
     left: insets.left + spacing.md,
     right: insets.right + spacing.md,
   };

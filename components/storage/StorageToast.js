@@ -10,7 +10,7 @@ import StorageMessage from './StorageMessage';
 const DURATION_MS = 8000;
 const MAX_WIDTH = 480;
 
-/** A storage message that closes itself, since it covers the top of the screen. */
+/** A storage message that closes itself, since it covers part of the screen. */
 export default function StorageToast({ kind, count, onClose }) {
   const { t } = useTranslation();
   const { clock } = useStores().dependencies;

@@ -1,10 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { flushPromises, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
+
+/** Lets writes finish, and the chart set its axis labels, which it does a frame after rendering. */
+function waitForFrame() {
+  return act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+}
 
 export async function pressElement(element) {
   fireEvent.press(element);
-  await flushPromises();
+  await waitForFrame();
 }
 
 export function pressButton(name) {
@@ -17,6 +22,7 @@ export async function renderHistory(options) {
   await pressElement(screen.getByTestId('history-tile'));
   const chart = screen.queryByTestId('history-chart');
   if (chart) fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 340 } } });
+  await waitForFrame();
   return app;
 }
 
