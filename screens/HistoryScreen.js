@@ -1,13 +1,12 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import HistoryContent from '../components/history/HistoryContent';
 import StorageWarnings from '../components/storage/StorageWarnings';
+import LoadingIndicator from '../components/ui/LoadingIndicator';
 import Screen from '../components/ui/Screen';
 import StateMessage from '../components/ui/StateMessage';
 import { ROUTES } from '../constants/routes';
-import { lightColors } from '../constants/theme';
 import { useHistory } from '../store/StoreProvider';
 
 export default function HistoryScreen({ navigation }) {
@@ -29,14 +28,7 @@ export default function HistoryScreen({ navigation }) {
       onBack={navigation.goBack}
       isScrollable={!hasRuns}
     >
-      {!isLoaded && (
-        <ActivityIndicator
-          accessibilityLabel={t('common.loading')}
-          size="large"
-          color={lightColors.primary}
-          style={styles.spinner}
-        />
-      )}
+      {!isLoaded && <LoadingIndicator />}
       {hasRuns && <HistoryContent summaries={summaries} onOpen={openRun} />}
       {isLoaded && !hasRuns && (
         <>
@@ -56,7 +48,3 @@ export default function HistoryScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { flexGrow: 1 },
-});

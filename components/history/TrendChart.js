@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 
 import { fonts, lightColors, spacing, typography } from '../../constants/theme';
 import useLayout from '../ui/useLayout';
+import useMeasuredSize from '../ui/useMeasuredSize';
 import RunMarker from './RunMarker';
 
 const HEIGHTS = { short: 140, phone: 180, tablet: 300 };
@@ -40,7 +40,8 @@ const SERIES = [
 
 export default function TrendChart({ points, metricName, formatValue, hasMarkers, label }) {
   const { isShort, isTablet } = useLayout();
-  const [width, setWidth] = useState(0);
+  const [size, handleLayout] = useMeasuredSize();
+  const width = size?.width ?? 0;
   const phoneHeight = isShort ? HEIGHTS.short : HEIGHTS.phone;
   const height = isTablet ? HEIGHTS.tablet : phoneHeight;
   const { divisor, minimumRange } = AXES[metricName];
@@ -60,7 +61,7 @@ export default function TrendChart({ points, metricName, formatValue, hasMarkers
       accessibilityRole="image"
       accessibilityLabel={label}
       testID="history-chart"
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={handleLayout}
       style={[styles.frame, { height }]}
     >
       {width > 0 && (

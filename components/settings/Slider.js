@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { lightColors, MIN_TOUCH_TARGET, radii, shadows, spacing } from '../../constants/theme';
 import { clamp, lerp } from '../../utils/math';
 import IconButton from '../ui/IconButton';
+import useMeasuredSize from '../ui/useMeasuredSize';
 
 const THUMB_SIZE = 26;
 const TRACK_HEIGHT = 6;
@@ -14,7 +14,8 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** A stepped slider between two buttons. `range` is `{ minimum, maximum, step }`. */
 export default function Slider({ range, value, valueText, labels, onChange, testID }) {
   const { minimum, maximum, step } = range;
-  const [width, setWidth] = useState(0);
+  const [size, handleLayout] = useMeasuredSize();
+  const width = size?.width ?? 0;
   const percentage = `${(100 * (value - minimum)) / (maximum - minimum)}%`;
 
   function selectNearestStep(rawValue) {
@@ -59,7 +60,7 @@ export default function Slider({ range, value, valueText, labels, onChange, test
             nativeEvent.actionName === 'increment' ? increment() : decrement()
           }
           testID={testID}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          onLayout={handleLayout}
           style={styles.touchArea}
         >
           <View style={styles.track}>

@@ -41,7 +41,7 @@ test.each([
   [500, 2],
 ])('dragging the slider to x = %d sets the sensitivity to %d', async (x, expectedSensitivity) => {
   const app = await renderSettings();
-  const layoutEvent = { nativeEvent: { layout: { width: 176 } } };
+  const layoutEvent = { nativeEvent: { layout: { width: 176, height: 44 } } };
   fireEvent(screen.getByTestId('sensitivity-slider'), 'layout', layoutEvent);
   await flushPromises();
   act(() =>

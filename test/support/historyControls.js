@@ -21,7 +21,7 @@ export async function renderHistory(options) {
   const app = await renderApp(options);
   await pressElement(screen.getByTestId('history-tile'));
   const chart = screen.queryByTestId('history-chart');
-  if (chart) fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 340 } } });
+  if (chart) fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 340, height: 180 } } });
   await waitForFrame();
   return app;
 }
