@@ -1,5 +1,5 @@
 // A target is something in the airway that can carry a label:
-// { id, kind, center, radiusMm, rim | null, lumenPoint, outward, sightPoints, generation,
+// { id, kind, isSegment, center, radiusMm, rim | null, lumenPoint, outward, sightPoints, generation,
 // ancestorIds }. `kind` is 'opening', 'glottis', 'landmark' or 'lesion'.
 // `outward` is the preferred direction from the centre to the label, in airway coordinates.
 import { vec3 } from 'gl-matrix';

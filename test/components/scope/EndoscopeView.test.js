@@ -130,6 +130,15 @@ describe('labels', () => {
     expect(getLabelNames()).toEqual(expect.arrayContaining(['右主気管支', '左主気管支']));
   });
 
+  test('are brought up to date when the frames stop in mid-motion', async () => {
+    const { channel, advanceTime } = await renderView();
+    const scope = { ...createViewpointScope('R_B1'), angulationDeg: 180 };
+    act(() => channel.publish({ scope, timeMs: 16, effects: {} }));
+    await advanceTime(300);
+
+    expect(getLabelNames()).toEqual([]);
+  });
+
   test('report a tap with the node id', async () => {
     const onOpeningPress = jest.fn();
     await renderView({ onOpeningPress });
