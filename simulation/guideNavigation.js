@@ -1,6 +1,7 @@
 import { getNode, isOnRoute } from '../airway/tree';
 import { isBeforeBronchi } from './guideProgress';
 import { getLesion } from './lesion';
+import { findNextNodeId } from './navigation';
 import { isPastLarynx } from './sessionState';
 import { planBiopsyApproach, planMove } from './steering';
 
@@ -54,6 +55,12 @@ function isBackingOff({ heldMotion, heldMs, clearanceMm }) {
   );
 }
 
+/** A node that continues its parent under the same name is named by the branch beyond it. */
+function getNamedNodeId(nextNode, targetNodeId) {
+  const isContinuation = nextNode.labelEn === nextNode.parent?.labelEn;
+  return isContinuation ? findNextNodeId(nextNode.id, targetNodeId) : nextNode.id;
+}
+
 /** `subject` is what the learner steers at: 'cords', 'opening' or 'lesion'. */
 function describePlan(session, plan, subject, targetNodeId) {
   const { scope } = session;
@@ -71,7 +78,7 @@ function describePlan(session, plan, subject, targetNodeId) {
     opening: nextNode.level === 'carina' ? null : nextNode.id,
   };
   const target = {
-    params: { nodeId: nextNode.id },
+    params: { nodeId: getNamedNodeId(nextNode, targetNodeId) },
     openingNodeId: openingIds[subject] ?? null,
     steering,
   };

@@ -1,3 +1,4 @@
+import { countSegments, getNode, SEGMENT_TOTAL } from '../airway/tree';
 import { FORCEPS_BITE_MS } from '../simulation/effects';
 import { addNotice, removeExpiredNotices } from './procedureNotices';
 
@@ -34,6 +35,11 @@ const EVENT_FEEDBACK = {
   spo2Recovered: () => ({ key: 'spo2Recovered' }),
   pushBack: () => ({ key: 'pushBack', haptic: 'playWarning' }),
   expulsion: () => ({ key: 'expulsion', haptic: 'playWarning' }),
+  visit({ nodeId }, { visitedNodeIds }) {
+    if (getNode(nodeId).level !== 'segmental') return {};
+    const params = { visited: countSegments(visitedNodeIds), total: SEGMENT_TOTAL };
+    return { key: 'segmentVisited', params, haptic: 'playSelection' };
+  },
   segmentEnd: () => ({ key: 'segmentEnd', haptic: 'playSelection' }),
 };
 

@@ -2,16 +2,11 @@ const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 5000;
 
 /** A new notice replaces the one of its topic. Of the other topics, the earliest here survives. */
-const TOPICS_BY_PRIORITY = ['safety', 'cough', 'biopsy', 'general'];
+const TOPICS_BY_PRIORITY = ['safety', 'cough', 'general'];
 
 const DEFAULT_STYLE = { topic: 'general', tone: 'neutral', durationMs: SHORT_DURATION_MS };
 const SAFETY_STYLE = { topic: 'safety', tone: 'warning', durationMs: LONG_DURATION_MS };
-const BIOPSY_MISS_STYLE = {
-  topic: 'biopsy',
-  tone: 'warning',
-  durationMs: LONG_DURATION_MS,
-  hasDetail: true,
-};
+const BIOPSY_STYLE = { tone: 'warning', durationMs: LONG_DURATION_MS, hasDetail: true };
 const REFUSAL_STYLE = { icon: 'lock-closed', durationMs: LONG_DURATION_MS };
 
 /** Keyed by the notice's translation key in `procedure.notices`. */
@@ -28,10 +23,12 @@ const NOTICE_STYLES = {
   pushBack: { ...SAFETY_STYLE, icon: 'warning' },
   expulsion: { ...SAFETY_STYLE, tone: 'danger', icon: 'warning' },
   spo2Recovered: { ...SAFETY_STYLE, tone: 'success', icon: 'pulse' },
+  segmentVisited: { tone: 'success', icon: 'checkmark-circle' },
+  scopeRemoved: { tone: 'success', icon: 'flag' },
   segmentEnd: { icon: 'return-up-back' },
-  biopsyHit: { ...BIOPSY_MISS_STYLE, tone: 'success', icon: 'checkmark-circle' },
-  biopsyTooFar: { ...BIOPSY_MISS_STYLE, icon: 'close-circle' },
-  biopsyOffAim: { ...BIOPSY_MISS_STYLE, icon: 'close-circle' },
+  biopsyHit: { ...BIOPSY_STYLE, tone: 'success', icon: 'checkmark-circle' },
+  biopsyTooFar: { ...BIOPSY_STYLE, icon: 'close-circle' },
+  biopsyOffAim: { ...BIOPSY_STYLE, icon: 'close-circle' },
   doseLocked: REFUSAL_STYLE,
   forcepsUnavailable: REFUSAL_STYLE,
   advanceBlocked: REFUSAL_STYLE,

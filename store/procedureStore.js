@@ -164,7 +164,10 @@ export function createProcedureStore({ dependencies, settings, history }) {
         const isPublishDue = session.elapsedMs - publishedAtMs >= PUBLISH_INTERVAL_MS;
         if (isPublishDue || hasNewEvents()) publishState();
         if (session.elapsedMs - savedAtMs >= AUTOSAVE_INTERVAL_MS) saveSession(session);
-        if (hasWithdrawnAfterBiopsy(session)) closeSession(completeSession);
+        if (hasWithdrawnAfterBiopsy(session)) {
+          showNotice('scopeRemoved', 'playSuccess');
+          closeSession(completeSession);
+        }
       },
 
       /** `toolName` is 'spray', 'midazolam', 'forceps' or 'suction'. */

@@ -13,7 +13,9 @@ function ProcedureView({ size }) {
   const confirmedNodeIds = useProcedure((state) => state.confirmedNodeIds);
   const openingNodeId = useProcedure((state) => state.instruction?.openingNodeId);
   const isLesionMarked = useProcedure((state) => state.instruction?.isLesionMarked);
-  const biopsyCue = useProcedure((state) => state.readouts.biopsyCue);
+  const biopsyCue = useProcedure(({ readouts }) =>
+    readouts.state === 'biopsied' ? null : readouts.biopsyCue,
+  );
   const steeringHint = useSteeringHint();
 
   return (

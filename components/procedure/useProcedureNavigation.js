@@ -4,13 +4,25 @@ import { useEffect } from 'react';
 import { ROUTES } from '../../constants/routes';
 import { useProcedure, useSettings, useStores } from '../../store/StoreProvider';
 
+/** After a withdrawal the thumb is still on Withdraw, where Results will put its buttons. */
+const REMOVAL_DELAY_MS = 1200;
+
+function leaveProcedure(navigation, session) {
+  const routes = [navigation.getState().routes[0]];
+  if (session.state === 'completed') {
+    routes.push({ name: ROUTES.results, params: { runId: session.id } });
+  }
+  navigation.reset({ index: routes.length - 1, routes });
+}
+
 /**
  * Keeps the stack in step with the case: going back pauses a running case, the first case opens
  * the tutorial, a completed case opens Results and an abandoned one returns to Title.
  */
 export default function useProcedureNavigation() {
   const navigation = useNavigation();
-  const { procedure } = useStores();
+  const { procedure, dependencies } = useStores();
+  const { clock } = dependencies;
   const isOpen = useProcedure((state) => state.sessionId !== null);
   const pauseCase = useProcedure((state) => state.pauseCase);
   const tutorialSeen = useSettings((state) => state.tutorialSeen);
@@ -24,12 +36,14 @@ export default function useProcedureNavigation() {
   }, [navigation, tutorialSeen]);
 
   useEffect(() => {
-    if (isOpen) return;
-    const { session } = procedure.getState();
-    const routes = [navigation.getState().routes[0]];
-    if (session.state === 'completed') {
-      routes.push({ name: ROUTES.results, params: { runId: session.id } });
+    if (isOpen) return undefined;
+    const { session, isPaused } = procedure.getState();
+    // End exam and Quit are confirmed while paused. Only a withdrawal ends a running case.
+    if (isPaused) {
+      leaveProcedure(navigation, session);
+      return undefined;
     }
-    navigation.reset({ index: routes.length - 1, routes });
-  }, [isOpen, navigation, procedure]);
+    const timerHandle = clock.setTimer(() => leaveProcedure(navigation, session), REMOVAL_DELAY_MS);
+    return () => clock.clearTimer(timerHandle);
+  }, [clock, isOpen, navigation, procedure]);
 }

@@ -6,8 +6,10 @@ import {
   endExam,
   getDrawnSnapshot,
   getReadout,
+  holdUntil,
   pressButton,
   startCase,
+  steerToLesion,
   tapTool,
   waitIdle,
 } from '../support/procedureDriver';
@@ -119,6 +121,17 @@ describe('leaving a case', () => {
     await pressButton('keep-going-button');
     await waitIdle(app, 1000);
     expect(getReadout('elapsed-time')).toHaveTextContent('00:01');
+  });
+
+  test('withdrawing past the larynx after a hit says so, then opens Results', async () => {
+    const app = await startCase();
+    await steerToLesion(app);
+    await tapTool('forceps-button');
+    await holdUntil(app, 'withdraw-button', () => readRunStates(app).length > 0);
+    expect(screen.getByText('Scope out. The exam is over.')).toBeOnTheScreen();
+
+    await waitIdle(app, 2000);
+    expect(screen.getByTestId('total-score')).toBeOnTheScreen();
   });
 
   test('declining the resume prompt saves the run as abandoned', async () => {

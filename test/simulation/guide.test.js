@@ -198,3 +198,10 @@ describe.each([
     expect(Math.max(...lengths)).toBeLessThanOrEqual(maxLength);
   });
 });
+
+test('from B7, names B8 and not the rest of the basal trunk that leads to it', () => {
+  const instruction = recordInstructions().find(
+    ({ openingNodeId }) => openingNodeId === 'R_BASAL_DISTAL',
+  );
+  expect(instruction.params.nodeId).toBe('R_B8');
+});

@@ -1,9 +1,10 @@
+import { getNode } from '../../airway/tree';
 import { FORCEPS_BITE_MS, FORCEPS_DURATION_MS } from '../../simulation/effects';
 import { createStores, loadStores } from '../../store/createStores';
 import { createFakeAppState } from '../support/fakeAppState';
 import { createFakeClock } from '../support/fakeClock';
 import { createFakeHaptics } from '../support/fakeHaptics';
-import { createTestSession, driveToLesion } from '../support/learner';
+import { createTestSession, driveToLesion, driveToNode } from '../support/learner';
 import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';
 
 const CASE_OPTIONS = { difficulty: 'basic', labelsOn: true, isGuided: false };
@@ -226,6 +227,18 @@ describe('feedback', () => {
     app.getState().applyTool('forceps');
     app.runFrames(FORCEPS_DURATION_MS);
     expect(app.getNoticeKeys()).toEqual(['biopsyTooFar']);
+  });
+
+  test('a visited segment is counted in a notice that does not name it', async () => {
+    const app = await launchStores();
+    const session = createTestSession({ labelsOn: false });
+    const almostVisitedDepthMm = getNode('R_B1').entranceDepthMm + 2;
+    driveToNode(session, 'R_B1', () => session.scope.depthMm > almostVisitedDepthMm);
+    app.getState().resumeCase(session);
+    app.getState().continueCase();
+    app.getState().channel.hold('advance');
+    app.runFrames(300);
+    expect(app.getState().notices.at(-1).params).toEqual({ visited: 1, total: 19 });
   });
 
   test('a resumed case does not repeat the notices of earlier events', async () => {
