@@ -16,7 +16,7 @@ const APPEARANCES = {
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 const HELD_SCALE = 0.97;
 const HELD_GLOW_OPACITY = 0.18;
-const MIN_ASPECT_FOR_STACKING = 0.75;
+const MIN_ASPECT_FOR_STACKING = 1.1;
 const MIN_WIDTH_FOR_LARGE_TEXT = 132;
 
 /**

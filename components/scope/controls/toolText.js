@@ -1,7 +1,7 @@
 import { estimateTextWidth } from '../textWidth';
 
-/** The regular weight's Latin letters are at least this much narrower than the estimate for bold. */
-const REGULAR_LATIN_WIDTH_FACTOR = 0.95;
+/** The typical width of Latin text in the regular weight, relative to the estimate for bold. */
+const REGULAR_LATIN_WIDTH_FACTOR = 0.92;
 const LIST_ITEM_PATTERN = /[^,、]+[,、]?/g;
 
 function estimateRegularWidth(text, fontSize) {

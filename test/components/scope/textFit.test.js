@@ -1,11 +1,13 @@
 import { execFileSync } from 'node:child_process';
 
 import { getNodes } from '../../../airway/tree';
-import { wrapList } from '../../../components/scope/controls/toolText';
+import { countLines, wrapList } from '../../../components/scope/controls/toolText';
 import { estimateTextWidth } from '../../../components/scope/textWidth';
 import { createI18n, LANGUAGES } from '../../../locales/i18n';
 
 const FONT_SIZE = 13;
+const RAIL_FONT_SIZE = 11;
+const NARROWEST_RAIL_TEXT_WIDTH = 82;
 const FONT_UNITS_PER_EM = 1000;
 
 function readBoldGlyphs() {
@@ -32,10 +34,16 @@ test.each(LANGUAGES)('no text on the view is wider than its estimate in %s', (la
   );
 });
 
+test.each(LANGUAGES)('the spray tool leaves two lines for its zones in %s', (language) => {
+  const label = createI18n(language).t('procedure.tools.spray');
+
+  expect(countLines(label, RAIL_FONT_SIZE, NARROWEST_RAIL_TEXT_WIDTH)).toBe(1);
+});
+
 test.each([
   ['Trachea, R main, L main', ['Trachea,', 'R main, L main']],
   ['右主、右上葉、右中葉、右下葉', ['右主、右上葉、', '右中葉、右下葉']],
   ['1 mg IV', ['1 mg IV']],
 ])('the caption "%s" wraps between its items in the narrowest rail', (caption, expectedLines) => {
-  expect(wrapList(caption, 11, 82)).toEqual(expectedLines);
+  expect(wrapList(caption, RAIL_FONT_SIZE, NARROWEST_RAIL_TEXT_WIDTH)).toEqual(expectedLines);
 });
