@@ -10,10 +10,11 @@ import useLayout from '../ui/useLayout';
 const DIFFICULTIES = ['basic', 'standard'];
 const PHONE_IMAGE_SIZE = 72;
 const COMPACT_IMAGE_SIZE = 52;
-const TABLET_IMAGE_HEIGHT_FRACTION = 0.24;
+const TABLET_IMAGE_HEIGHT_FRACTIONS = { portrait: 0.24, landscape: 0.18 };
 
-function getImageSize({ height, isCompact, isShort, isTablet }) {
-  if (isTablet) return Math.round(height * TABLET_IMAGE_HEIGHT_FRACTION);
+function getImageSize({ height, isCompact, isLandscape, isShort, isTablet }) {
+  const orientation = isLandscape ? 'landscape' : 'portrait';
+  if (isTablet) return Math.round(height * TABLET_IMAGE_HEIGHT_FRACTIONS[orientation]);
   return isCompact || isShort ? COMPACT_IMAGE_SIZE : PHONE_IMAGE_SIZE;
 }
 

@@ -1,16 +1,13 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durationsMs, radii, shadows, spacing } from '../../constants/theme';
+import { radii, shadows, spacing } from '../../constants/theme';
 import AppText from './AppText';
 import Button from './Button';
 import { useColors } from './ColorScheme';
 import IconTile from './IconTile';
 import Overlay from './Overlay';
 import useLayout from './useLayout';
-
-const PANEL_ENTERING = FadeInDown.duration(durationsMs.medium);
 
 /**
  * A question or notice. Each of `actions` holds the props of a `Button`; the first defaults to
@@ -35,46 +32,44 @@ function DialogPanel({ title, message, icon, tone, actions = [], onDismiss, test
   };
 
   return (
-    <Overlay title={title} onDismiss={onDismiss} style={frame}>
-      <Animated.View
-        role="dialog"
-        aria-label={title}
-        testID={testID}
-        entering={PANEL_ENTERING}
-        style={[
-          styles.panel,
-          isShort && styles.widePanel,
-          { backgroundColor: colors.panel, borderColor: colors.border, paddingVertical: padding },
-        ]}
+    <Overlay
+      title={title}
+      testID={testID}
+      onDismiss={onDismiss}
+      frameStyle={frame}
+      panelStyle={[
+        styles.panel,
+        isShort && styles.widePanel,
+        { backgroundColor: colors.panel, borderColor: colors.border, paddingVertical: padding },
+      ]}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scroll}
+        contentContainerStyle={[styles.body, { paddingHorizontal: padding }]}
       >
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={styles.scroll}
-          contentContainerStyle={[styles.body, { paddingHorizontal: padding }]}
-        >
-          <View style={styles.heading}>
-            {icon && <IconTile icon={icon} tone={tone} size={isDense ? 36 : 44} />}
-            <AppText accessibilityRole="header" variant="figure" style={styles.title}>
-              {title}
-            </AppText>
-          </View>
-          {message ? <AppText isSecondary>{message}</AppText> : null}
-          {children}
-        </ScrollView>
-        {actions.length > 0 && (
-          <View style={[styles.actions, isShort && styles.row, { paddingHorizontal: padding }]}>
-            {actions.map((action, index) => (
-              <Button
-                key={action.label}
-                {...action}
-                variant={action.variant ?? (index === 0 ? 'primary' : 'secondary')}
-                isCompact={isDense}
-                style={isShort && styles.rowAction}
-              />
-            ))}
-          </View>
-        )}
-      </Animated.View>
+        <View style={styles.heading}>
+          {icon && <IconTile icon={icon} tone={tone} size={isDense ? 36 : 44} />}
+          <AppText accessibilityRole="header" variant="figure" style={styles.title}>
+            {title}
+          </AppText>
+        </View>
+        {message ? <AppText isSecondary>{message}</AppText> : null}
+        {children}
+      </ScrollView>
+      {actions.length > 0 && (
+        <View style={[styles.actions, isShort && styles.row, { paddingHorizontal: padding }]}>
+          {actions.map((action, index) => (
+            <Button
+              key={action.label}
+              {...action}
+              variant={action.variant ?? (index === 0 ? 'primary' : 'secondary')}
+              isCompact={isDense}
+              style={isShort && styles.rowAction}
+            />
+          ))}
+        </View>
+      )}
     </Overlay>
   );
 }

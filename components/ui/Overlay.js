@@ -1,15 +1,16 @@
 import { useContext, useEffect, useId, useLayoutEffect } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 
 import { durationsMs, schemeColors } from '../../constants/theme';
 import ColorScheme, { useScheme } from './ColorScheme';
 import { OverlayContext } from './OverlayHost';
 
 const SCRIM_ENTERING = FadeIn.duration(durationsMs.short);
+const PANEL_ENTERING = FadeInDown.duration(durationsMs.medium);
 
-/** While mounted, shows `children` on a scrim in the nearest `OverlayHost`. Announces `title`. */
-export default function Overlay({ title, onDismiss, style, children }) {
+/** While mounted, shows `children` in a panel on a scrim, in the nearest `OverlayHost`. */
+export default function Overlay({ title, testID, onDismiss, frameStyle, panelStyle, children }) {
   const id = useId();
   const setOverlay = useContext(OverlayContext);
   const scheme = useScheme();
@@ -29,13 +30,21 @@ export default function Overlay({ title, onDismiss, style, children }) {
             style={styles.scrim}
           />
         </Animated.View>
-        <View onAccessibilityEscape={onDismiss} style={[styles.frame, style]}>
-          {children}
+        <View onAccessibilityEscape={onDismiss} style={[styles.frame, frameStyle]}>
+          <Animated.View
+            role="dialog"
+            aria-label={title}
+            testID={testID}
+            entering={PANEL_ENTERING}
+            style={panelStyle}
+          >
+            {children}
+          </Animated.View>
         </View>
       </ColorScheme>
     );
     setOverlay(id, { element, onDismiss });
-  }, [children, id, onDismiss, scheme, setOverlay, style]);
+  }, [children, frameStyle, id, onDismiss, panelStyle, scheme, setOverlay, testID, title]);
   useLayoutEffect(() => () => setOverlay(id, null), [id, setOverlay]);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);

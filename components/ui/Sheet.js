@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durationsMs, radii, shadows, spacing } from '../../constants/theme';
+import { radii, shadows, spacing } from '../../constants/theme';
 import { useColors } from './ColorScheme';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 import ScreenHeader from './ScreenHeader';
 import useLayout from './useLayout';
-
-const PANEL_ENTERING = FadeInDown.duration(durationsMs.medium);
 
 /** A panel at the bottom edge with a close button, a scrolling body and a fixed `footer`. */
 export default function Sheet({ isVisible, ...panelProps }) {
@@ -30,36 +27,34 @@ function SheetPanel({ title, subtitle, onDismiss, footer, testID, children }) {
   };
 
   return (
-    <Overlay title={title} onDismiss={onDismiss} style={frame}>
-      <Animated.View
-        role="dialog"
-        aria-label={title}
-        testID={testID}
-        entering={PANEL_ENTERING}
-        style={[styles.panel, { backgroundColor: colors.sheet, paddingBottom: insets.bottom }]}
+    <Overlay
+      title={title}
+      testID={testID}
+      onDismiss={onDismiss}
+      frameStyle={frame}
+      panelStyle={[styles.panel, { backgroundColor: colors.sheet, paddingBottom: insets.bottom }]}
+    >
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        style={[styles.bar, isShort && styles.shortBar]}
+        headerRight={
+          <IconButton
+            icon="close"
+            accessibilityLabel={t('common.close')}
+            testID="sheet-close-button"
+            onPress={() => onDismiss()}
+          />
+        }
+      />
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scroll}
+        contentContainerStyle={styles.body}
       >
-        <ScreenHeader
-          title={title}
-          subtitle={subtitle}
-          style={[styles.bar, isShort && styles.shortBar]}
-          headerRight={
-            <IconButton
-              icon="close"
-              accessibilityLabel={t('common.close')}
-              testID="sheet-close-button"
-              onPress={() => onDismiss()}
-            />
-          }
-        />
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={styles.scroll}
-          contentContainerStyle={styles.body}
-        >
-          {children}
-        </ScrollView>
-        {footer ? <View style={[styles.bar, styles.shortBar]}>{footer}</View> : null}
-      </Animated.View>
+        {children}
+      </ScrollView>
+      {footer ? <View style={[styles.bar, styles.shortBar]}>{footer}</View> : null}
     </Overlay>
   );
 }

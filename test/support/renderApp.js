@@ -6,8 +6,7 @@ import { createFakeAppState } from './fakeAppState';
 import { createFakeClock } from './fakeClock';
 import { createFakeHaptics } from './fakeHaptics';
 import { createMemoryKeyValueStore, createSettingsEntries } from './memoryKeyValueStore';
-
-const RETURNING_LEARNER_SETTINGS = { disclaimerAccepted: true, tutorialSeen: true };
+import { RETURNING_LEARNER_SETTINGS } from './returningLearner';
 
 /** Lets pending promises settle, such as reads and writes of the in-memory store. */
 export function flushPromises() {

@@ -1,7 +1,6 @@
 import { createSettingsEntries } from '../../support/memoryKeyValueStore';
+import { RETURNING_LEARNER_SETTINGS } from '../../support/returningLearner';
 import { DEVICES, emulateDevice } from './devices';
-
-const RETURNING_LEARNER_SETTINGS = { disclaimerAccepted: true, tutorialSeen: true };
 
 /**
  * Opens the app on Title, for a learner who has accepted the disclaimer and seen the tutorial.
