@@ -109,7 +109,7 @@ function selectAdvice(session, nextSegment) {
   if (lesionNodeId) return describeBiopsyApproach(session);
   return isPastLarynx(session.scope)
     ? { key: 'removeScope', control: 'withdraw' }
-    : { key: 'endExam', control: 'endExam' };
+    : { key: 'scopeRemoved' };
 }
 
 /** Returns the one thing to do next. It is a pure function of `session`. */

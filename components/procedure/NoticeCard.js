@@ -13,8 +13,8 @@ const SIZES = [
   { minViewSize: 0, iconSize: 14, title: 'microBold', detail: 'micro', padding: spacing.xs },
 ];
 
-/** A caption over an endoscopic view of `viewSize` points. */
-export default function NoticeCard({ title, detail, icon, tone, viewSize, testID }) {
+/** A caption over an endoscopic view of `viewSize` points. `isAlert` enlarges its title. */
+export default function NoticeCard({ title, detail, icon, tone, viewSize, isAlert, testID }) {
   useAnnouncement(detail ? `${title}\n${detail}` : title);
   const size = SIZES.find(({ minViewSize }) => viewSize >= minViewSize);
   const color = tones[tone].onDark;
@@ -34,7 +34,9 @@ export default function NoticeCard({ title, detail, icon, tone, viewSize, testID
     >
       <Icon name={icon} size={size.iconSize} color={color} />
       <View style={styles.texts}>
-        <AppText variant={size.title}>{title}</AppText>
+        <AppText variant={isAlert ? 'heading' : size.title} tone={isAlert ? tone : undefined}>
+          {title}
+        </AppText>
         {detail ? (
           <AppText variant={size.detail} color={tones.neutral.onDark}>
             {detail}

@@ -38,6 +38,7 @@ function NoticeStack({ viewSize }) {
           detail={t('procedure.oversedation.advice')}
           icon="warning"
           tone="danger"
+          isAlert
           viewSize={viewSize}
         />
       )}
