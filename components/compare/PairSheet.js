@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { scopeColors, spacing } from '../../constants/theme';
+import { clamp } from '../../utils/math';
 import { SIDES } from '../explore/bronchusGroups';
 import ColorScheme from '../ui/ColorScheme';
 import Sheet from '../ui/Sheet';
@@ -9,16 +10,18 @@ import useLayout from '../ui/useLayout';
 import DifferenceList from './DifferenceList';
 import PairView from './PairView';
 
-const MAX_VIEW_SIZE = 340;
+const VIEW_SIZE = { min: 140, max: 340 };
 /** Points of the window's height that the sheet needs besides the views. */
-const CHROME_HEIGHT = 180;
+const CHROME_HEIGHT = 210;
 
 /** The right and left endoscopic views of `pair`, side by side, on a scope screen's colours. */
 export default function PairSheet({ pair, onOpen, onDismiss }) {
   const { t } = useTranslation();
   const { width, height } = useLayout();
   const columnWidth = (width - 3 * spacing.sm) / 2;
-  const size = Math.floor(Math.min(columnWidth, height - CHROME_HEIGHT, MAX_VIEW_SIZE));
+  const size = Math.floor(
+    clamp(Math.min(columnWidth, height - CHROME_HEIGHT), VIEW_SIZE.min, VIEW_SIZE.max),
+  );
 
   return (
     <ColorScheme scheme="scope">

@@ -22,6 +22,9 @@ export default function PairView({ side, nodeId, viewNodeId, size, onOpen }) {
 
   return (
     <View style={styles.column}>
+      <AppText variant="microBold" isSecondary>
+        {t(`anatomy.lungs.${side}`)}
+      </AppText>
       <StillView
         testID={`pair-view-${side}`}
         scope={scope}

@@ -15,6 +15,10 @@ const joinOutlines = (branches) => branches.map((branch) => branch.outline).join
 export default function DiagramBranches({ geometry, getColor, highlightedNodeIds }) {
   const colors = useColors();
   const { branches, origin, scale } = geometry;
+  // One path a colour leaves no seams. Proximal colours are drawn last, to cover the joints.
+  const fillColors = [...new Set(branches.map(({ nodeId }) => getColor(nodeId)))]
+    .filter(Boolean)
+    .reverse();
   const hollowOutline = joinOutlines(branches.filter(({ nodeId }) => !getColor(nodeId)));
   const haloOutline = joinOutlines(
     branches.filter(({ nodeId }) => highlightedNodeIds.includes(nodeId)),
@@ -49,11 +53,13 @@ export default function DiagramBranches({ geometry, getColor, highlightedNodeIds
           <Path d={hollowOutline} fill={colors.border} />
         </>
       )}
-      {branches
-        .filter(({ nodeId }) => getColor(nodeId))
-        .map(({ nodeId, outline }) => (
-          <Path key={nodeId} d={outline} fill={getColor(nodeId)} />
-        ))}
+      {fillColors.map((color) => (
+        <Path
+          key={color}
+          d={joinOutlines(branches.filter(({ nodeId }) => getColor(nodeId) === color))}
+          fill={color}
+        />
+      ))}
     </G>
   );
 }

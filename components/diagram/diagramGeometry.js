@@ -77,10 +77,7 @@ function createLabel({ nodeId, end, radius }, text, fontSize, diagramWidth) {
   return { text, width, center: [clamp(x, width / 2, diagramWidth - width / 2), y] };
 }
 
-/**
- * Fits the schematic, centred, into `width` by `height` points. Branches are ordered distal first,
- * so that drawing them in order covers each joint with the parent.
- */
+/** Fits the schematic, centred, into `width` by `height` points. Branches are proximal first. */
 export function createDiagramGeometry(width, height, getLabelText) {
   const scale = Math.min(width / DIAGRAM_WIDTH, height / DIAGRAM_HEIGHT);
   const origin = [(width - DIAGRAM_WIDTH * scale) / 2, (height - DIAGRAM_HEIGHT * scale) / 2];
@@ -95,7 +92,7 @@ export function createDiagramGeometry(width, height, getLabelText) {
     const label = isLabelled ? createLabel(branch, getLabelText(id), fontSize, width) : null;
     branchById[id] = { ...branch, label };
   }
-  return { scale, origin, fontSize, branchById, branches: Object.values(branchById).reverse() };
+  return { scale, origin, fontSize, branchById, branches: Object.values(branchById) };
 }
 
 function computeBranchDistance({ start, end, direction, label }, point) {

@@ -11,6 +11,7 @@ import BronchusHeading from './BronchusHeading';
 import { describeSteering } from './describeSteering';
 import FactRow from './FactRow';
 import LandmarkFact from './LandmarkFact';
+import LocationFigure from './LocationFigure';
 import PanelCard from './PanelCard';
 import RouteFact from './RouteFact';
 
@@ -66,6 +67,7 @@ export default function BronchusCard({ nodeId, hasLesion, onShowMe, onSteer }) {
           testID="card-steering"
         />
       )}
+      <LocationFigure nodeId={nodeId} />
     </PanelCard>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import useScopeLayout from '../scope/useScopeLayout';
@@ -8,10 +8,14 @@ import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 
 const MIN_WIDTH_FOR_TITLE = 480;
+/** At the default text size. Larger text takes the room of the buttons' icons. */
+const MIN_WIDTH_FOR_ICONS = 310;
 
 export default function ExplorationHeader({ onBack, onCompare, onJump }) {
   const { t } = useTranslation();
   const { header } = useScopeLayout();
+  const { fontScale } = useWindowDimensions();
+  const hasIcons = header.width >= MIN_WIDTH_FOR_ICONS * fontScale;
   return (
     <View style={styles.header}>
       <IconButton
@@ -28,14 +32,14 @@ export default function ExplorationHeader({ onBack, onCompare, onJump }) {
       <Button
         isCompact
         variant="secondary"
-        icon="swap-horizontal"
+        icon={hasIcons && 'swap-horizontal'}
         label={t('explore.compare')}
         testID="compare-button"
         onPress={onCompare}
       />
       <Button
         isCompact
-        icon="list"
+        icon={hasIcons && 'list'}
         label={t('explore.jumpTo')}
         testID="jump-button"
         onPress={onJump}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getNode } from '../../airway/tree';
 import { THUMBNAILS } from '../../assets/thumbnails';
 import { radii, spacing } from '../../constants/theme';
+import { useSettings } from '../../store/StoreProvider';
 import useAnatomyNames from '../diagram/useAnatomyNames';
 import AppText from '../ui/AppText';
 import { useColors } from '../ui/ColorScheme';
@@ -15,6 +16,7 @@ const THUMBNAIL_SIZES = { compact: 40, regular: 48 };
 export default function JumpRow({ nodeId, isSelected, onPress, style }) {
   const colors = useColors();
   const { isCompact } = useLayout();
+  const isFacing = useSettings((settings) => settings.operatorPosition === 'facing');
   const { getLabel, getShortLabel, getAnatomicalName } = useAnatomyNames();
   const surface = {
     backgroundColor: colors.surface,
@@ -32,6 +34,7 @@ export default function JumpRow({ nodeId, isSelected, onPress, style }) {
       <OctagonImage
         source={THUMBNAILS[nodeId]}
         size={THUMBNAIL_SIZES[isCompact ? 'compact' : 'regular']}
+        style={isFacing && styles.turned}
       />
       <View style={styles.names}>
         <AppText variant="captionBold">{getShortLabel(nodeId)}</AppText>
@@ -54,5 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     borderWidth: 1,
   },
+  // The thumbnails are rendered from the patient's head.
+  turned: { transform: [{ rotate: '180deg' }] },
   names: { flex: 1 },
 });

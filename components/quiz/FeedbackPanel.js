@@ -5,6 +5,7 @@ import { spacing } from '../../constants/theme';
 import useAnatomyNames from '../diagram/useAnatomyNames';
 import BronchusHeading from '../explore/BronchusHeading';
 import LandmarkFact from '../explore/LandmarkFact';
+import LocationFigure from '../explore/LocationFigure';
 import PanelCard from '../explore/PanelCard';
 import RouteFact from '../explore/RouteFact';
 import useScopeLayout from '../scope/useScopeLayout';
@@ -48,6 +49,7 @@ export default function FeedbackPanel({ mode, answer, isLastQuestion, onNext }) 
       <BronchusHeading nodeId={answer.nodeId} />
       <LandmarkFact nodeId={answer.nodeId} />
       <RouteFact nodeId={answer.nodeId} />
+      <LocationFigure nodeId={answer.nodeId} />
     </PanelCard>
   );
 }

@@ -62,10 +62,10 @@ export default function NameQuestionPanel({ choiceNodeIds, quizScope, onAnswer }
 }
 
 const styles = StyleSheet.create({
-  prompt: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  prompt: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   promptText: { flex: 1, alignItems: 'flex-start' },
   choices: {
-    flexGrow: 1,
+    flexGrow: 4,
     maxHeight: 240,
     flexDirection: 'row',
     flexWrap: 'wrap',
