@@ -5,7 +5,7 @@ import { spacing } from '../../constants/theme';
 import useScopeLayout from '../scope/useScopeLayout';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
-import IconButton from '../ui/IconButton';
+import BackButton from '../ui/BackButton';
 
 const MIN_WIDTH_FOR_TITLE = 480;
 /** At the default text size. Larger text takes the room of the buttons' icons. */
@@ -18,12 +18,7 @@ export default function ExplorationHeader({ onBack, onCompare, onJump }) {
   const hasIcons = header.width >= MIN_WIDTH_FOR_ICONS * fontScale;
   return (
     <View style={styles.header}>
-      <IconButton
-        icon="chevron-back"
-        accessibilityLabel={t('common.back')}
-        testID="back-button"
-        onPress={onBack}
-      />
+      <BackButton onPress={onBack} />
       <View style={styles.title}>
         {header.width >= MIN_WIDTH_FOR_TITLE && (
           <AppText variant="heading">{t('explore.title')}</AppText>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, scopeColors, spacing, tones } from '../../constants/theme';
 import { countCorrectAnswers, QUESTION_COUNT } from '../../simulation/quizRound';
 import AppText from '../ui/AppText';
-import IconButton from '../ui/IconButton';
+import BackButton from '../ui/BackButton';
 
 function getSegmentColor(answer, isCurrent) {
   if (answer) return tones[answer.isCorrect ? 'success' : 'danger'].solid;
@@ -19,12 +19,7 @@ export default function QuizHeader({ questionIndex, answers, onBack }) {
 
   return (
     <View style={styles.header}>
-      <IconButton
-        icon="chevron-back"
-        accessibilityLabel={t('common.back')}
-        testID="back-button"
-        onPress={onBack}
-      />
+      <BackButton onPress={onBack} />
       <View style={styles.progress}>
         <View style={styles.texts}>
           <AppText variant="label" testID="question-number">

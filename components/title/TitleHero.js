@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { spacing } from '../../constants/theme';
 import AppText from '../ui/AppText';
 import { useColors } from '../ui/ColorScheme';
 import useLayout from '../ui/useLayout';
+import useMeasuredSize from '../ui/useMeasuredSize';
 import ScopePicture from './ScopePicture';
 
 const MIN_PICTURE_SIZE = 96;
@@ -17,21 +17,17 @@ export default function TitleHero() {
   const { t } = useTranslation();
   const colors = useColors();
   const { isCompact, isShort, isTablet } = useLayout();
-  const [pictureSize, setPictureSize] = useState(0);
+  const [area, handleAreaLayout] = useMeasuredSize();
   const isDense = isCompact || isShort;
   const roomyVariant = isTablet ? 'displayLarge' : 'display';
-
-  function fitPicture({ nativeEvent: { layout } }) {
-    setPictureSize(Math.floor(Math.min(layout.width, layout.height)));
-  }
 
   return (
     <View style={[styles.hero, isDense && styles.denseHero]}>
       <View
-        onLayout={fitPicture}
+        onLayout={handleAreaLayout}
         style={[styles.pictureArea, { maxHeight: MAX_PICTURE_SIZE[isTablet ? 'tablet' : 'phone'] }]}
       >
-        {pictureSize > 0 && <ScopePicture source={PICTURES.title} size={pictureSize} />}
+        {area && <ScopePicture source={PICTURES.title} size={Math.min(area.width, area.height)} />}
       </View>
       <View>
         <AppText

@@ -1,22 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import AppText from './AppText';
-import IconButton from './IconButton';
+import BackButton from './BackButton';
 
 export default function ScreenHeader({ title, subtitle, onBack, headerRight, style }) {
-  const { t } = useTranslation();
   return (
     <View style={[styles.header, style]}>
-      {onBack && (
-        <IconButton
-          icon="chevron-back"
-          accessibilityLabel={t('common.back')}
-          testID="back-button"
-          onPress={() => onBack()}
-        />
-      )}
+      {onBack && <BackButton onPress={onBack} />}
       <View style={styles.titles}>
         <AppText accessibilityRole="header" variant="title">
           {title}
