@@ -11,7 +11,7 @@ import Screen from '../components/ui/Screen';
 import StateMessage from '../components/ui/StateMessage';
 import useLayout from '../components/ui/useLayout';
 
-const MIN_HEADER_ACTIONS_WIDTH = 640;
+const MIN_HEADER_ACTIONS_WIDTH = 568;
 
 export default function ResultsScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -24,7 +24,7 @@ export default function ResultsActions({ run, isReadOnly }) {
     isCompact: !isTablet,
     style: [
       styles.button,
-      isCompact && !isShort && styles.narrow,
+      isCompact && (isShort ? styles.headerButton : styles.narrow),
       !isCompact && !isShort && styles.tall,
     ],
   };
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
   tabletRow: { width: TABLET_ROW_WIDTH, alignSelf: 'center' },
   secondaryGroup: { flexGrow: 1, flexDirection: 'row', gap: BUTTON_GAP },
   button: { flexGrow: 1, paddingHorizontal: spacing.md },
+  headerButton: { paddingHorizontal: spacing.sm },
   narrow: { paddingHorizontal: spacing.xs },
   tall: { minHeight: 52 },
 });

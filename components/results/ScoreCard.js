@@ -42,7 +42,10 @@ export default function ScoreCard({ run, zones }) {
   const sum = subScores.reduce((points, { field }) => points + run.result[field], 0);
 
   return (
-    <Card testID="score-card" style={[styles.card, (isCompact || isShort) && styles.compactCard]}>
+    <Card
+      testID="score-card"
+      style={[!isCompact && styles.stretched, (isCompact || isShort) && styles.compactCard]}
+    >
       <RunMarks run={run} />
       <View style={[styles.row, isCompact && styles.compactRow]}>
         <ScoreRing
@@ -74,7 +77,7 @@ export default function ScoreCard({ run, zones }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  stretched: { flexGrow: 1 },
   compactCard: { padding: spacing.md, gap: spacing.sm },
   row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   compactRow: { gap: spacing.sm },
