@@ -8,6 +8,9 @@ import useAnatomyNames from '../diagram/useAnatomyNames';
 import NoticeCard from './NoticeCard';
 import useCaseBrief from './useCaseBrief';
 
+/** On a smaller view, the earlier of two notices drops its detail to keep the lumen visible. */
+const MIN_VIEW_SIZE_FOR_TWO_DETAILS = 340;
+
 /** Shows the recent notices along the bottom of the view, under the oversedation alert. */
 function NoticeStack({ viewSize }) {
   const { t } = useTranslation();
@@ -20,6 +23,7 @@ function NoticeStack({ viewSize }) {
   );
   const caseBrief = useCaseBrief();
   const visibleNotices = isOversedated ? notices.slice(-1) : notices;
+  const isCrowded = notices.length > 1 && viewSize < MIN_VIEW_SIZE_FOR_TWO_DETAILS;
 
   function translateNotice(key, { zone, zones, ...params } = {}) {
     return t(`procedure.notices.${key}`, {
@@ -51,12 +55,14 @@ function NoticeStack({ viewSize }) {
           viewSize={viewSize}
         />
       )}
-      {visibleNotices.map(({ expiresAtMs, key, params, hasDetail, icon, tone }) => (
+      {visibleNotices.map(({ expiresAtMs, key, params, hasDetail, icon, tone }, index) => (
         <NoticeCard
           key={`${key}-${expiresAtMs}`}
           testID="notice"
           title={translateNotice(key, params)}
-          detail={hasDetail && translateNotice(`${key}Detail`, params)}
+          detail={
+            hasDetail && !(isCrowded && index === 0) && translateNotice(`${key}Detail`, params)
+          }
           icon={icon}
           tone={tone}
           viewSize={viewSize}
