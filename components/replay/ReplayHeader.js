@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import useRunSubtitle from '../results/useRunSubtitle';
-import IconButton from '../ui/IconButton';
+import BackButton from '../ui/BackButton';
 import ScreenHeader from '../ui/ScreenHeader';
 import useLayout from '../ui/useLayout';
 import ReplayReadouts from './ReplayReadouts';
@@ -17,12 +17,7 @@ export default function ReplayHeader({ store, run, onBack }) {
   if (isCompact || isShort) {
     return (
       <View style={styles.row}>
-        <IconButton
-          icon="chevron-back"
-          accessibilityLabel={t('common.back')}
-          testID="back-button"
-          onPress={() => onBack()}
-        />
+        <BackButton onPress={onBack} />
         <ReplayReadouts store={store} />
       </View>
     );

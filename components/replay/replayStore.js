@@ -34,7 +34,7 @@ export function createReplayStore({ run, replay, momentMs }) {
     channel.publish(getSnapshotAt(positionMs));
   }
 
-  /** Returns the displayed values that differ from frame to frame or from `previousEventCount`. */
+  /** Omits the event totals while the count is `previousEventCount`, so they keep their identity. */
   function getDisplayedState(previousEventCount) {
     const { scope, vitals } = channel.getSnapshot();
     const eventCount = countEventsUntil(run.events, positionMs);

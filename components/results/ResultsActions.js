@@ -13,21 +13,19 @@ import useLayout from '../ui/useLayout';
 const BUTTON_GAP = 6;
 const TABLET_ROW_WIDTH = 600;
 
-/** The ways on from Results. Each replaces the stack above Title, so screens never accumulate. */
+function getSizeStyle({ isCompact, isShort }) {
+  if (isCompact) return { paddingHorizontal: isShort ? spacing.sm : spacing.xs };
+  return isShort ? null : styles.tall;
+}
+
+/** Results' buttons. Each replaces the stack above Title, so screens never accumulate. */
 export default function ResultsActions({ run, isReadOnly }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isCompact, isShort, isTablet } = useLayout();
+  const layout = useLayout();
   const retryCase = useProcedure((state) => state.retryCase);
   const openProcedure = useOpenProcedure();
-  const sizeProps = {
-    isCompact: !isTablet,
-    style: [
-      styles.button,
-      isCompact && (isShort ? styles.headerButton : styles.narrow),
-      !isCompact && !isShort && styles.tall,
-    ],
-  };
+  const sizeProps = { isCompact: !layout.isTablet, style: [styles.button, getSizeStyle(layout)] };
 
   function retryRun() {
     retryCase(run);
@@ -39,7 +37,7 @@ export default function ResultsActions({ run, isReadOnly }) {
   }
 
   return (
-    <View style={[styles.row, isTablet && styles.tabletRow]}>
+    <View style={[styles.row, layout.isTablet && styles.tabletRow]}>
       <Button
         label={t('results.actions.retry')}
         testID="retry-button"
@@ -73,7 +71,5 @@ const styles = StyleSheet.create({
   tabletRow: { width: TABLET_ROW_WIDTH, alignSelf: 'center' },
   secondaryGroup: { flexGrow: 1, flexDirection: 'row', gap: BUTTON_GAP },
   button: { flexGrow: 1, paddingHorizontal: spacing.md },
-  headerButton: { paddingHorizontal: spacing.sm },
-  narrow: { paddingHorizontal: spacing.xs },
   tall: { minHeight: 52 },
 });

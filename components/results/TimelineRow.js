@@ -5,23 +5,31 @@ import { StyleSheet } from 'react-native';
 
 import { ROUTES } from '../../constants/routes';
 import { lightColors, MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
+import { formatDuration } from '../../utils/format';
+import useAnatomyNames from '../diagram/useAnatomyNames';
 import Icon from '../ui/Icon';
 import Pill from '../ui/Pill';
 import Touchable from '../ui/Touchable';
 import EventSummary from './EventSummary';
+import { describeEvent } from './timelineEvents';
 
 function TimelineRow({ runId, event, isWasted }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { title, detail } = describeEvent(event, t, useAnatomyNames());
+  const wastedLabel = isWasted && t('results.timeline.wasted');
+  const labelParts = [formatDuration(event.tMs), title, detail, wastedLabel].filter(Boolean);
+
   return (
     <Touchable
+      accessibilityLabel={labelParts.join(t('results.listSeparator'))}
       accessibilityHint={t('results.timeline.rowHint')}
       testID="timeline-row"
       style={styles.row}
       onPress={() => navigation.navigate(ROUTES.replay, { runId, startMs: event.tMs })}
     >
       <EventSummary event={event} />
-      {isWasted && <Pill tone="warning" label={t('results.timeline.wasted')} />}
+      {isWasted && <Pill tone="warning" label={wastedLabel} />}
       <Icon name="play-circle-outline" size={20} color={lightColors.controlOff} />
     </Touchable>
   );

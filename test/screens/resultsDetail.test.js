@@ -108,7 +108,7 @@ describe('the timeline', () => {
   test('marks only the spray that was wasted', async () => {
     await renderStoredResults([carelessExam]);
     expect(screen.getAllByText('Wasted')).toHaveLength(1);
-    expect(getRows()[3]).toHaveTextContent(/Wasted/);
+    expect(getRows()[3]).toHaveAccessibleName('00:00, Lidocaine 1 ml, Pharynx and larynx, Wasted');
   });
 
   test('mounts hundreds of events one page at a time', async () => {

@@ -79,7 +79,7 @@ describe('after End exam', () => {
 });
 
 describe('from History', () => {
-  test('Results has no way on but Retry same case', async () => {
+  test('Results offers only Retry same case', async () => {
     await renderStoredResults([playEmptyExam()]);
     expect(screen.getByTestId('retry-button')).toBeOnTheScreen();
     expect(screen.queryByTestId('new-case-button')).toBeNull();

@@ -142,7 +142,9 @@ describe('the advice', () => {
 test('an abandoned run shows its counters and timeline, and no score', async () => {
   const session = playAbandonedExam();
   await renderStoredResults([session]);
-  expect(screen.getByText('This run stopped before End exam, so it has no score.')).toBeTruthy();
+  expect(
+    screen.getByText('This run stopped before End exam, so it has no score.'),
+  ).toBeOnTheScreen();
   expect(screen.getByTestId('abandoned-time')).toHaveTextContent(formatDuration(session.elapsedMs));
   expect(screen.getByTestId('abandoned-contacts')).toHaveTextContent('1');
   expect(screen.getByText('Wall contact')).toBeOnTheScreen();
