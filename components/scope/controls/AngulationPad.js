@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { radii, scopeColors, shadows } from '../../../constants/theme';
 import { useHaptics, useSettings } from '../../../store/StoreProvider';
@@ -53,14 +53,16 @@ export default function AngulationPad({ channel, frame, hintSign, isHighlighted,
   });
 
   const travel = upSign * ((frame.height - KNOB_HEIGHT) / 2 - KNOB_INSET);
+  const knobOffset = useDerivedValue(() => computePadPosition(angleDeg.get()) * travel);
+  const endLabelProps = { knobOffset, maxKnobOffset: Math.abs(travel) };
   const knobStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateY: computePadPosition(angleDeg.get()) * travel },
+      { translateY: knobOffset.get() },
       { scale: isTouched.get() ? TOUCHED_KNOB_SCALE : 1 },
     ],
   }));
   const fillStyle = useAnimatedStyle(() => {
-    const offset = computePadPosition(angleDeg.get()) * travel;
+    const offset = knobOffset.get();
     return { transform: [{ translateY: offset / 2 }, { scaleY: Math.abs(offset) / KNOB_HEIGHT }] };
   });
 
@@ -78,8 +80,18 @@ export default function AngulationPad({ channel, frame, hintSign, isHighlighted,
           />
         ))}
         <View style={styles.neutralLine} />
-        <PadEndLabel text={t('scope.pad.up')} isTop={upSign < 0} isHinted={hintSign > 0} />
-        <PadEndLabel text={t('scope.pad.down')} isTop={upSign > 0} isHinted={hintSign < 0} />
+        <PadEndLabel
+          text={t('scope.pad.up')}
+          isTop={upSign < 0}
+          isHinted={hintSign > 0}
+          {...endLabelProps}
+        />
+        <PadEndLabel
+          text={t('scope.pad.down')}
+          isTop={upSign > 0}
+          isHinted={hintSign < 0}
+          {...endLabelProps}
+        />
         {isHighlighted && <Highlight borderRadius={radii.md} controlTestID={TEST_ID} />}
         <Animated.View style={[styles.knob, knobStyle]}>
           <AngleReadout
