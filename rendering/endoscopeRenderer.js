@@ -19,6 +19,7 @@ import { createLesion } from './lesion';
 import { createUniforms } from './meshFactory';
 import { createResolutionController } from './resolution';
 import { SCENE_HALF_EXTENT } from './shaders/lensPass';
+import { createUnusedRegionMask } from './unusedRegionMask';
 import { createWall } from './wall';
 
 const NEAR_PLANE_MM = 0.1;
@@ -73,7 +74,12 @@ export function createEndoscopeRenderer(gl, getNowMs = systemClock.getMonotonicM
     NEAR_PLANE_MM,
     FAR_PLANE_MM,
   );
-  const scene = new Scene().add(camera.add(forceps.object), lesion.object, wall.object);
+  const scene = new Scene().add(
+    createUnusedRegionMask(),
+    camera.add(forceps.object),
+    lesion.object,
+    wall.object,
+  );
   let previousFrameMs = -Infinity;
 
   function drawScene() {

@@ -78,9 +78,9 @@ out vec4 fragmentColor;
 
 void main() {
   vec3 normal = normalize(vNormal.xyz);
-  vec3 weights = getProjectionWeights(normal);
-  vec4 coarse = sampleDetail(vPosition / 11.0, weights);
-  vec4 fine = sampleDetail(vPosition.zxy / 5.0, weights.zxy);
+  Projection projection = project(vPosition, normal);
+  vec4 coarse = sampleDetail(projection, 11.0);
+  vec4 fine = sampleDetail(projection, 5.0);
 
   vec3 offset = vPosition - lesionBase.xyz - lesionNormal * lesionAirway.w;
   vec3 inward = lesionAirway.xyz * dot(offset, lesionAirway.xyz) - offset;

@@ -135,9 +135,9 @@ vec3 getAlbedo(vec4 coarse, vec4 fine, Relief relief, float spur) {
 void main() {
   vec3 position = vPosition.xyz;
   vec3 normal = normalize(vNormal.xyz);
-  vec3 weights = getProjectionWeights(normal);
-  vec4 coarse = sampleDetail(position / COARSE_TILE_MM, weights);
-  vec4 fine = sampleDetail(position.zxy / FINE_TILE_MM, weights.zxy);
+  Projection projection = project(position, normal);
+  vec4 coarse = sampleDetail(projection, COARSE_TILE_MM);
+  vec4 fine = sampleDetail(projection, FINE_TILE_MM);
   float spur = smoothstep(0.15, 1.1, vNormal.w);
   Relief relief = getRelief(coarse.g, spur);
 

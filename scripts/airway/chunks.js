@@ -7,7 +7,7 @@ import { getNodes } from '../../airway/tree';
 import { LIGHT_REACH_RADII } from '../../rendering/vertexFormat';
 import { createRandom, shuffleItems } from '../../utils/random';
 
-const CHUNK_LENGTH_MM = 14;
+const CHUNK_LENGTH_MM = 7;
 const VIEWPOINT_COUNT = 110;
 const TARGET_COUNT = 70;
 const WALL_OFFSET_MM = 0.25;
@@ -31,7 +31,8 @@ export function splitIntoChunks(vertices, indices) {
       : Math.floor((depthMm - tube.node.startDepthMm) / CHUNK_LENGTH_MM);
     if (!chunksByTube.has(owner)) chunksByTube.set(owner, new Map());
     const sections = chunksByTube.get(owner);
-    if (!sections.has(section)) sections.set(section, { indices: [], adjacent: new Set() });
+    if (!sections.has(section))
+      sections.set(section, { depthMm, indices: [], adjacent: new Set() });
     for (const vertexIndex of indices.subarray(offset, offset + 3)) {
       sections.get(section).indices.push(vertexIndex);
       chunksByVertex[vertexIndex].add(sections.get(section));
@@ -72,7 +73,7 @@ function isVertexVisible(measure, vertex, to) {
   return true;
 }
 
-/** For each node id, the indices of the chunks visible from anywhere in it, nearest first. */
+/** For each node id, the indices of the chunks visible from anywhere in it, proximal first. */
 export function findVisibleChunks(field, vertices, chunks) {
   const random = createRandom(SEED);
   const nodeIds = vertices.map((vertex) =>
@@ -112,7 +113,9 @@ export function findVisibleChunks(field, vertices, chunks) {
         }
       }
     }
-    return [...visible].map((chunk) => chunks.indexOf(chunk));
+    return [...visible]
+      .sort((first, second) => first.depthMm - second.depthMm)
+      .map((chunk) => chunks.indexOf(chunk));
   }
 
   return Object.fromEntries(getNodes().map((node) => [node.id, findForNode(node)]));

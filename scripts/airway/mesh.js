@@ -1,5 +1,5 @@
 import { vec3 } from 'gl-matrix';
-import { MeshoptSimplifier } from 'meshoptimizer';
+import { MeshoptEncoder, MeshoptSimplifier } from 'meshoptimizer';
 
 import { computeGradient, deepest } from '../../airway/lumen';
 import { getNode } from '../../airway/tree';
@@ -19,7 +19,7 @@ import { sampleWall } from './wallSample';
 import { createWholeField } from './wholeField';
 
 const CELL_SIZE_MM = 0.34;
-const TRIANGLE_COUNT = 104000;
+const TRIANGLE_COUNT = 92000;
 const NORMAL_WEIGHT = 0.2;
 const MAX_VERTEX_COUNT = 2 ** 16 - 1;
 
@@ -55,7 +55,7 @@ function encodeAttribute(name, vertices) {
 /** Normals count for less in the subsegments, so that fewer triangles are spent there. */
 function getDetailWeight(tube) {
   if (!tube.subsegment) return 1;
-  return tube === tube.subsegment ? 0.45 : 0.1;
+  return tube === tube.subsegment ? 0.4 : 0.05;
 }
 
 async function simplifySurface(field, { positions, indices }) {
@@ -86,20 +86,20 @@ async function simplifySurface(field, { positions, indices }) {
 export async function generateMesh() {
   const field = createWholeField();
   const surface = extractSurface(field.measure, getNode('CARINA').opening.center, CELL_SIZE_MM);
-  const sparseIndices = await simplifySurface(field, surface);
-  const newIndices = new Map(
-    [...new Set(sparseIndices)].map((oldIndex, index) => [oldIndex, index]),
-  );
-  if (newIndices.size > MAX_VERTEX_COUNT) {
-    throw new Error(`vertexCount ${newIndices.size} does not fit 16-bit indices`);
+  const simplifiedIndices = await simplifySurface(field, surface);
+
+  // Reordering for the vertex cache also renumbers the vertices that remain.
+  await MeshoptEncoder.ready;
+  const [newIndices, vertexCount] = MeshoptEncoder.reorderMesh(simplifiedIndices, true, false);
+  if (vertexCount > MAX_VERTEX_COUNT) {
+    throw new Error(`vertexCount ${vertexCount} does not fit 16-bit indices`);
   }
-  const vertices = [...newIndices.keys()].map((index) =>
-    sampleWall(field, getPosition(surface.positions, index)),
-  );
-  const chunks = splitIntoChunks(
-    vertices,
-    sparseIndices.map((index) => newIndices.get(index)),
-  );
+  const vertices = Array(vertexCount);
+  newIndices.forEach((newIndex, oldIndex) => {
+    if (newIndex < vertexCount)
+      vertices[newIndex] = sampleWall(field, getPosition(surface.positions, oldIndex));
+  });
+  const chunks = splitIntoChunks(vertices, simplifiedIndices);
   return {
     attributes: Object.fromEntries(
       Object.keys(VERTEX_ATTRIBUTES).map((name) => [name, encodeAttribute(name, vertices)]),

@@ -1,9 +1,9 @@
+import { DETAIL_SIZE_PX } from '../../rendering/shaders/tissue';
 import { smoothstep } from '../../utils/math';
 import { createRandom } from '../../utils/random';
 import { createFractalNoise, createNoise } from './noise';
 import { drawVessels } from './vessels';
 
-const DETAIL_SIZE_PX = 512;
 const RELIEF_SIZE_PX = 256;
 const RINGS_PER_TILE = 8;
 const FOLDS_PER_TURN = 34;
