@@ -1,7 +1,7 @@
 import { createInstance } from 'i18next';
 
-import en from './en';
-import ja from './ja';
+import en from './en.json';
+import ja from './ja.json';
 
 export const LANGUAGES = ['ja', 'en'];
 

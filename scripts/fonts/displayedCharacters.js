@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 
 import airwayRecords from '../../assets/airway.json';
-import en from '../../locales/en';
+import en from '../../locales/en.json';
 import { LANGUAGES } from '../../locales/i18n';
-import ja from '../../locales/ja';
+import ja from '../../locales/ja.json';
 import { formatDateTime } from '../../utils/format';
 import { readAppSources } from '../appSources';
 

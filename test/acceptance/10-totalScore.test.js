@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getRoute } from '../../airway/tree';
-import anatomyStrings from '../../locales/en/anatomy.json';
+import en from '../../locales/en.json';
 import {
   endExam,
   getDrawnSnapshot,
@@ -22,8 +22,8 @@ const COUGH_SETTLE_MS = 3000;
 /** Returns a function that sprays when the tool offers an unsprayed zone on the way to `nodeId`. */
 function createPreSprayer(nodeId) {
   const zonesAhead = getRoute(nodeId).map((node) => node.anaesthesiaZone);
-  const unsprayedNames = new Set(zonesAhead.map((zone) => anatomyStrings.zones[zone]));
-  unsprayedNames.delete(anatomyStrings.zones.upper_airway);
+  const unsprayedNames = new Set(zonesAhead.map((zone) => en.anatomy.zones[zone]));
+  unsprayedNames.delete(en.anatomy.zones.upper_airway);
   return async function sprayAhead() {
     const newNames = readSprayZoneNames().filter((name) => unsprayedNames.delete(name));
     if (newNames.length > 0) await tapTool('spray-button');

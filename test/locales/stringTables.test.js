@@ -1,5 +1,5 @@
-import en from '../../locales/en';
-import ja from '../../locales/ja';
+import en from '../../locales/en.json';
+import ja from '../../locales/ja.json';
 import { readAppSources } from '../../scripts/appSources';
 
 const PLURAL_SUFFIX_PATTERN = /_(one|other)$/;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getNode } from '../../airway/tree';
-import en from '../../locales/en/anatomy.json';
+import en from '../../locales/en.json';
 import { createQuizQuestions } from '../../simulation/quizRound';
 import { createViewpointScope } from '../../simulation/viewpoint';
 import { pressByTestId, readScope } from '../support/anatomyControls';
@@ -92,7 +92,7 @@ describe('Name it', () => {
     await chooseAnswer(questions[0], false);
     expect(screen.getByText('Not quite')).toBeOnTheScreen();
     expect(screen.getByRole('header', { name: 'Left B4' })).toBeOnTheScreen();
-    expect(screen.getByText(en.nodes.L_B4.landmark)).toBeOnTheScreen();
+    expect(screen.getByText(en.anatomy.nodes.L_B4.landmark)).toBeOnTheScreen();
   });
 
   test('keeps the feedback when the second tap of a double tap lands on Next', async () => {

@@ -1,8 +1,6 @@
 import { getNodes, ZONES } from '../../airway/tree';
-import anatomyEn from '../../locales/en/anatomy.json';
-import guideEn from '../../locales/en/guide.json';
-import anatomyJa from '../../locales/ja/anatomy.json';
-import guideJa from '../../locales/ja/guide.json';
+import en from '../../locales/en.json';
+import ja from '../../locales/ja.json';
 import { getGuideInstruction } from '../../simulation/guide';
 import { IDLE_INPUT, stepSession } from '../../simulation/session';
 import { applySuction, sprayLidocaine, takeBiopsy } from '../../simulation/tools';
@@ -172,8 +170,8 @@ describe('recovery', () => {
 });
 
 describe.each([
-  ['English', guideEn, anatomyEn, 'labelEn', 72],
-  ['Japanese', guideJa, anatomyJa, 'labelJa', 36],
+  ['English', en.guide, en.anatomy, 'labelEn', 72],
+  ['Japanese', ja.guide, ja.anatomy, 'labelJa', 36],
 ])('the %s text', (_, table, anatomy, labelField, maxLength) => {
   test('of each instruction exists and fits two lines with its names', () => {
     const labels = Object.fromEntries(getNodes().map((node) => [node.id, node[labelField]]));

@@ -6,10 +6,10 @@ import {
   findNearestNodeId,
   MIN_LABELLED_WIDTH,
 } from '../../../components/diagram/diagramGeometry';
-import en from '../../../locales/en/anatomy.json';
+import en from '../../../locales/en.json';
 
 const createGeometry = (width) =>
-  createDiagramGeometry(width, 2 * width, (id) => en.nodes[id].short);
+  createDiagramGeometry(width, 2 * width, (id) => en.anatomy.nodes[id].short);
 const getLabels = ({ branches }) => branches.map((branch) => branch.label).filter(Boolean);
 
 function doLabelsOverlap(first, second, fontSize) {
