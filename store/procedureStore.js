@@ -16,8 +16,8 @@ import {
   sprayLidocaine,
   takeBiopsy,
 } from '../simulation/tools';
-import { createFeedbackQueue } from './procedureFeedback';
 import { createSnapshot, getDisplayedState } from './procedureDisplay';
+import { createFeedbackQueue } from './procedureFeedback';
 import { createScopeChannel } from './scopeChannel';
 
 const PUBLISH_INTERVAL_MS = 125;

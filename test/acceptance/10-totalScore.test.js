@@ -32,7 +32,8 @@ function createPreSprayer(nodeId) {
 
 test('600 s, 4 contacts, full pre-spraying and a hit total 20 + 24 + 30 + 10 = 84', async () => {
   const app = await startCase();
-  const beforeFrame = createPreSprayer(getDrawnSnapshot().lesion.nodeId);
+  const lesionNodeId = getDrawnSnapshot().lesion.nodeId;
+  const beforeFrame = createPreSprayer(lesionNodeId);
 
   await tapTool('spray-button');
   await steerToNode(app, 'CARINA', { beforeFrame });
@@ -40,7 +41,9 @@ test('600 s, 4 contacts, full pre-spraying and a hit total 20 + 24 + 30 + 10 = 8
     await touchWall(app);
     await waitIdle(app, COUGH_SETTLE_MS);
   }
-  await steerToLesion(app, { beforeFrame });
+  // The forceps may reach the lesion from outside its lobe, whose spray would then be wasted.
+  await steerToNode(app, lesionNodeId, { beforeFrame });
+  await steerToLesion(app);
   await tapTool('forceps-button');
   await waitIdle(app, EXAM_DURATION_MS - getDrawnSnapshot().timeMs);
   expect(getReadout('elapsed-time')).toHaveTextContent('10:00');

@@ -68,7 +68,7 @@ export async function holdUntil(app, testID, isDone) {
   if (screen.queryByTestId(testID)) releaseHold(testID);
 }
 
-async function enterInputs(app, inputs, { shouldStop, beforeFrame }) {
+async function enterInputs(app, inputs, { shouldStop, beforeFrame } = {}) {
   const { scope } = getDrawnSnapshot();
   for (const input of inputs) {
     if (shouldStop?.()) break;
@@ -80,16 +80,16 @@ async function enterInputs(app, inputs, { shouldStop, beforeFrame }) {
 }
 
 /** Steers into `nodeId`, or until `options.shouldStop()`. `options.beforeFrame()` may use tools. */
-export function steerToNode(app, nodeId, options = {}) {
+export function steerToNode(app, nodeId, options) {
   const { scope, lesion } = getDrawnSnapshot();
   const inputs = generateInputsToNode(scope, nodeId, { lesion, frameMs: FRAME_MS });
   return enterInputs(app, inputs, options);
 }
 
-/** Steers until the forceps would hit the lesion. Takes the options of `steerToNode`. */
-export async function steerToLesion(app, options = {}) {
+/** Steers until the forceps would hit the lesion. */
+export async function steerToLesion(app) {
   const { scope, lesion } = getDrawnSnapshot();
-  await enterInputs(app, generateInputsToLesion(scope, lesion, { frameMs: FRAME_MS }), options);
+  await enterInputs(app, generateInputsToLesion(scope, lesion, { frameMs: FRAME_MS }));
   await app.advanceTime(SETTLE_MS);
 }
 

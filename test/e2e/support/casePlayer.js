@@ -22,14 +22,14 @@ const SEED_FRACTION = 0.25;
 loadAirway(airwayRecords);
 
 /** Resolves to the autosaved session, or undefined if there is none. */
-export async function readAutosave(page) {
+async function readAutosave(page) {
   const entries = await readStoredEntries(page);
   const [key] = filterKeys(Object.keys(entries), RECORD_KINDS.autosave);
   return key && JSON.parse(entries[key]).data;
 }
 
 /** Returns for how long `motion` stays the advice of `createPlan`, stepping a copy of `scope`. */
-export function predictHoldMs(scope, motion, lesion, createPlan) {
+function predictHoldMs(scope, motion, lesion, createPlan) {
   const copy = structuredClone(scope);
   let holdMs = 0;
   do {
