@@ -1,7 +1,7 @@
 import {
   DataTexture,
   LinearFilter,
-  LinearMipmapLinearFilter,
+  LinearMipmapNearestFilter,
   PerspectiveCamera,
   RepeatWrapping,
   Scene,
@@ -31,7 +31,7 @@ function createTexture({ size, pixels }, minFilter) {
     wrapT: RepeatWrapping,
     magFilter: LinearFilter,
     minFilter,
-    generateMipmaps: minFilter === LinearMipmapLinearFilter,
+    generateMipmaps: minFilter === LinearMipmapNearestFilter,
     needsUpdate: true,
   });
 }
@@ -53,7 +53,7 @@ export function createEndoscopeRenderer(gl, getNowMs = systemClock.getMonotonicM
   const resolution = createResolutionController(gl.drawingBufferWidth);
   const measureExposure = createExposureMeter();
   const sceneTarget = new WebGLRenderTarget(resolution.getSize(), resolution.getSize());
-  const detailMap = createTexture(assets.detailTexture, LinearMipmapLinearFilter);
+  const detailMap = createTexture(assets.detailTexture, LinearMipmapNearestFilter);
   const reliefMap = createTexture(assets.reliefTexture, LinearFilter);
   const uniforms = createUniforms({
     detailMap,

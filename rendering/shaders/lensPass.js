@@ -34,10 +34,13 @@ uniform float contact;
 in vec2 vImage;
 out vec4 fragmentColor;
 
+const vec3 BLACK_LEVEL = vec3(0.045, 0.034, 0.022);
+const float GRAIN_AMPLITUDE = 0.018;
 const float EDGE_CONTRAST = 0.045;
-const int BLUR_TAP_COUNT = 10;
+const int BLUR_TAP_COUNT = 8;
 const int BUBBLE_COUNT = 14;
 const float GOLDEN_ANGLE = 2.3999632;
+const mat2 BLUR_SPIRAL_STEP = 0.87 * mat2(cos(GOLDEN_ANGLE), sin(GOLDEN_ANGLE), -sin(GOLDEN_ANGLE), cos(GOLDEN_ANGLE));
 
 float hash(vec2 point) {
   vec3 mixed = fract(point.xyx * 0.1031);
@@ -69,10 +72,10 @@ vec3 sampleSmoothed(vec2 coordinate) {
 
 vec3 sampleBlurred(vec2 coordinate, float radius, float rotation) {
   vec3 sum = vec3(0.0);
+  vec2 offset = radius * vec2(cos(rotation), sin(rotation));
   for (int index = 0; index < BLUR_TAP_COUNT; index += 1) {
-    float angle = float(index) * GOLDEN_ANGLE + rotation;
-    float reach = radius * sqrt((float(index) + 0.5) / float(BLUR_TAP_COUNT));
-    sum += sampleScene(coordinate + reach * vec2(cos(angle), sin(angle)));
+    sum += sampleScene(coordinate + offset);
+    offset = BLUR_SPIRAL_STEP * offset;
   }
   return sum / float(BLUR_TAP_COUNT);
 }
@@ -81,13 +84,14 @@ vec3 sampleBlurred(vec2 coordinate, float radius, float rotation) {
 // drains downwards; a few bubbles stay at the edge until suction.
 vec3 getBubbles() {
   vec3 sum = vec3(0.0);
-  for (int index = 0; index < BUBBLE_COUNT; index += 1) {
+  float amount = min(max(1.2 * spray, 0.4 * blur), 1.0);
+  for (int index = 0; float(index) < amount * float(BUBBLE_COUNT); index += 1) {
     float order = float(index) / float(BUBBLE_COUNT);
     float variation = hash(vec2(float(index) * 37.0, 11.0));
     float angle = float(index) * GOLDEN_ANGLE + 1.4 * variation;
     vec2 center = (1.02 - 0.8 * order) * vec2(cos(angle), sin(angle));
     center.y += 0.35 * order * (spray - 1.0);
-    float presence = smoothstep(0.0, 0.2, max(1.2 * spray, 0.4 * blur) - order);
+    float presence = smoothstep(0.0, 0.2, amount - order);
     vec2 offset = (vImage - center) / (0.06 + 0.2 * variation * variation);
     float radius = length(offset);
     float inside = presence * smoothstep(1.05, 0.9, radius);
@@ -118,7 +122,7 @@ void main() {
   if (blur + spray + blood + contact > 0.0) color = sampleSoiledLens(grain);
   else color = sampleSmoothed(toScene(vImage));
 
-  color += (grain - 0.5) * 0.018;
+  color = mix(BLACK_LEVEL, vec3(1.0), color) + (grain - 0.5) * GRAIN_AMPLITUDE;
 
   float outside = (abs(vImage.x) + abs(vImage.y) - MASK_DIAGONAL_LIMIT) / imagePixelSize;
   fragmentColor = vec4(mix(color, maskColor, clamp(0.5 + 0.7 * outside, 0.0, 1.0)), 1.0);
