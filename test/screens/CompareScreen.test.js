@@ -26,7 +26,13 @@ test('counts the segmental bronchi of each lung', async () => {
 
 test('states the differences', async () => {
   await openCompare();
-  for (const fact of [/25° from vertical/, /intermedius/, /B1 and B2 share/, /lingula/, /no B7/]) {
+  for (const fact of [
+    /25° from vertical/,
+    /intermedius/,
+    /B1 and B2 share/,
+    /lingula/,
+    /no separate B7/,
+  ]) {
     expect(screen.getByText(fact)).toBeOnTheScreen();
   }
 });

@@ -52,7 +52,7 @@ describe('Jump to', () => {
     await openExploration();
     await jumpToNode('R_B8');
     expect(getHeading()).toHaveTextContent('Right B8');
-    expect(screen.getByText('Anterior basal bronchus')).toBeOnTheScreen();
+    expect(screen.getByText('Anterior basal segment')).toBeOnTheScreen();
     expect(screen.getByTestId('card-route')).toHaveTextContent(
       'Trachea › Right main › Intermedius › Lower lobe › Basal trunk › B8',
     );

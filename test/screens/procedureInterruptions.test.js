@@ -110,7 +110,7 @@ describe('leaving a case', () => {
   test('End exam says what remains unseen', async () => {
     await startCase();
     await tapTool('end-exam-button');
-    expect(screen.getByText('19 of 19 segments not yet seen')).toBeOnTheScreen();
+    expect(screen.getByText('19 of 19 segments not visited')).toBeOnTheScreen();
     expect(screen.getByText(/Left: B1\+2, B3, B4/)).toBeOnTheScreen();
     expect(screen.getByText('No biopsy taken')).toBeOnTheScreen();
   });

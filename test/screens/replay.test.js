@@ -171,7 +171,7 @@ describe('a replay opened from the timeline', () => {
     await openLastMoment('biopsy');
     await app.advanceTime(5000);
     expect(getSnapshot().effects.forceps.progress).toBeGreaterThan(0.3);
-    expect(screen.getByTestId('latest-event')).toHaveTextContent(/Biopsy hit/);
+    expect(screen.getByTestId('latest-event')).toHaveTextContent(/Biopsy taken/);
   });
 
   test('plays on past the moment', async () => {

@@ -55,8 +55,8 @@ describe('the drug cards', () => {
 
   test.each([
     ['upper_airway', /1 spray wasted−2 pt.*Before entry$/],
-    ['trachea', /−[\d.]+ pt.*Late$/],
-    ['R_main', /−[\d.]+ pt.*None$/],
+    ['trachea', /−[\d.]+ pt.*After entry$/],
+    ['R_main', /−[\d.]+ pt.*Not sprayed$/],
     ['R_lower', /^Right lower lobeNot entered$/],
   ])('give the anaesthesia of %s and what it cost', (zone, expectedText) => {
     expect(screen.getByTestId(`zone-${zone}`)).toHaveTextContent(expectedText);
@@ -124,7 +124,7 @@ test('a run of no length has a message in each empty card and a valid chart', as
   await renderStoredResults([playEmptyExam()]);
   expect(screen.getByText('No segment was reached.')).toBeOnTheScreen();
   expect(screen.getByText('No zone was entered, so anaesthesia scores 0.')).toBeOnTheScreen();
-  expect(screen.getByText(/^Nothing was sprayed/)).toBeOnTheScreen();
+  expect(screen.getByText(/^This run has no sprays/)).toBeOnTheScreen();
   const paths = screen.getByTestId('vitals-chart', INCLUDE_HIDDEN).findAll(({ props }) => props.d);
   expect(paths.map(({ props }) => props.d).join()).toMatch(/^[MLVHZ\d., ]+$/);
 });

@@ -105,7 +105,7 @@ describe('from History', () => {
     const runKey = createKey(RECORD_KINDS.run, session.id);
     await renderHistory({ entries: { ...createSessionEntries([session]), [runKey]: '{"schema' } });
     await openNewestRun();
-    expect(screen.getByText("This run can't be opened")).toBeOnTheScreen();
+    expect(screen.getByText('This run cannot be opened')).toBeOnTheScreen();
     expect(screen.queryByTestId('retry-button')).toBeNull();
   });
 });

@@ -62,7 +62,7 @@ describe('the marks', () => {
   test('say that an exam is incomplete, and why', async () => {
     await renderStoredResults([playEmptyExam()]);
     expect(screen.getByText('Incomplete exam')).toBeOnTheScreen();
-    expect(screen.getByText('19 segments unseen · No biopsy hit')).toBeOnTheScreen();
+    expect(screen.getByText('19 segments missed · No biopsy taken')).toBeOnTheScreen();
     expect(screen.queryByText('Personal best')).toBeNull();
   });
 

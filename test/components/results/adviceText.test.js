@@ -44,7 +44,7 @@ describe.each(LANGUAGES)('in %s', (language) => {
 
 test('missed segments are named, with the landmark of the first', () => {
   const { title, message } = describeSample('missedSegments', 'en');
-  expect(title).toBe("Don't miss Right B7, Left B9");
+  expect(title).toBe('Don’t miss Right B7, Left B9');
   expect(message).toMatch(/^Right B7: .*basal trunk/);
 });
 
