@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LOBE_GROUPS } from '../components/anatomy/bronchusGroups';
 import ComparisonFigure from '../components/compare/ComparisonFigure';
 import { findPair, getGroupPair } from '../components/compare/comparisonPairs';
 import DifferenceList from '../components/compare/DifferenceList';
 import PairRow from '../components/compare/PairRow';
 import PairSheet from '../components/compare/PairSheet';
-import { LOBE_GROUPS } from '../components/explore/bronchusGroups';
 import Columns from '../components/ui/Columns';
 import Screen from '../components/ui/Screen';
 import Section from '../components/ui/Section';

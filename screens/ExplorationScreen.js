@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import useAnatomyNames from '../components/diagram/useAnatomyNames';
+import BronchusStatus from '../components/anatomy/BronchusStatus';
+import useAnatomyNames from '../components/anatomy/useAnatomyNames';
 import BronchusCard from '../components/explore/BronchusCard';
 import { createExplorationTools } from '../components/explore/createExplorationTools';
 import { describeNextCorrection } from '../components/explore/describeSteering';
 import ExplorationHeader from '../components/explore/ExplorationHeader';
 import JumpSheet from '../components/explore/JumpSheet';
 import MapSheet from '../components/explore/MapSheet';
-import MiniMap from '../components/explore/MiniMap';
-import ScopeStatus from '../components/explore/ScopeStatus';
 import useExploration from '../components/explore/useExploration';
 import useLiveSteeringHint from '../components/explore/useLiveSteeringHint';
 import EndoscopeView from '../components/scope/EndoscopeView';
+import MiniMap from '../components/scope/MiniMap';
 import ScopeLayout from '../components/scope/ScopeLayout';
 import Touchable from '../components/ui/Touchable';
 import { ROUTES } from '../constants/routes';
@@ -70,7 +70,7 @@ export default function ExplorationScreen({ navigation, route }) {
             onOpeningPress={jumpTo}
           />
         )}
-        status={<ScopeStatus nodeId={headingNodeId} message={getStatusMessage()} />}
+        status={<BronchusStatus nodeId={headingNodeId} message={getStatusMessage()} />}
         map={
           <Touchable
             aria-label={t('explore.map.enlarge')}

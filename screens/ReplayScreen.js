@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import ReplayPlayer from '../components/replay/ReplayPlayer';
-import useStoredRecord from '../components/results/useStoredRecord';
-import useStoredRun from '../components/results/useStoredRun';
+import useStoredRecord from '../components/run/useStoredRecord';
+import useStoredRun from '../components/run/useStoredRun';
 import LoadingIndicator from '../components/ui/LoadingIndicator';
 import Screen from '../components/ui/Screen';
 import StateMessage from '../components/ui/StateMessage';

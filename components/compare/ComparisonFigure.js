@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { SIDES } from '../anatomy/bronchusGroups';
 import FittedDiagram from '../diagram/FittedDiagram';
-import { SIDES } from '../explore/bronchusGroups';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import useLayout from '../ui/useLayout';

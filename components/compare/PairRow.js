@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { lobeColors, spacing } from '../../constants/theme';
+import { SIDES } from '../anatomy/bronchusGroups';
 import LegendLabel from '../diagram/LegendLabel';
-import { SIDES } from '../explore/bronchusGroups';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import { useColors } from '../ui/ColorScheme';

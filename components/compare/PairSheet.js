@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { scopeColors, spacing } from '../../constants/theme';
 import { clamp } from '../../utils/math';
-import { SIDES } from '../explore/bronchusGroups';
+import { SIDES } from '../anatomy/bronchusGroups';
 import ColorScheme from '../ui/ColorScheme';
 import Sheet from '../ui/Sheet';
 import useLayout from '../ui/useLayout';

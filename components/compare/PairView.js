@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { createViewpointScope } from '../../simulation/viewpoint';
 import { useSettings } from '../../store/StoreProvider';
-import useAnatomyNames from '../diagram/useAnatomyNames';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
 import StillView from '../scope/StillView';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';

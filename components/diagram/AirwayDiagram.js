@@ -5,13 +5,13 @@ import Svg from 'react-native-svg';
 
 import { getLobeGroup } from '../../airway/tree';
 import { lobeColors, tones } from '../../constants/theme';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
 import DiagramBranches from './DiagramBranches';
 import { createDiagramGeometry } from './diagramGeometry';
 import DiagramLabels from './DiagramLabels';
 import { DIAGRAM_HEIGHT, DIAGRAM_WIDTH } from './diagramLayout';
 import DiagramMarkers from './DiagramMarkers';
 import DiagramTapArea from './DiagramTapArea';
-import useAnatomyNames from './useAnatomyNames';
 
 /** Width divided by height of the drawing, which is centred in a box of any other shape. */
 export const DIAGRAM_ASPECT_RATIO = DIAGRAM_WIDTH / DIAGRAM_HEIGHT;

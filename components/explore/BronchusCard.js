@@ -5,15 +5,15 @@ import { StyleSheet } from 'react-native';
 import { getNode } from '../../airway/tree';
 import { getSteeringHint } from '../../simulation/viewpoint';
 import { useSettings } from '../../store/StoreProvider';
+import BronchusHeading from '../anatomy/BronchusHeading';
+import FactRow from '../anatomy/FactRow';
+import LandmarkFact from '../anatomy/LandmarkFact';
+import LocationFigure from '../anatomy/LocationFigure';
+import RouteFact from '../anatomy/RouteFact';
+import PanelCard from '../scope/PanelCard';
 import Button from '../ui/Button';
 import Pill from '../ui/Pill';
-import BronchusHeading from './BronchusHeading';
 import { describeSteering } from './describeSteering';
-import FactRow from './FactRow';
-import LandmarkFact from './LandmarkFact';
-import LocationFigure from './LocationFigure';
-import PanelCard from './PanelCard';
-import RouteFact from './RouteFact';
 
 /** What to know about one bronchus: its names, its route, a landmark and how to steer in. */
 export default function BronchusCard({ nodeId, hasLesion, onShowMe, onSteer }) {

@@ -4,7 +4,7 @@ import { getNode } from '../../airway/tree';
 import { THUMBNAILS } from '../../assets/thumbnails';
 import { radii, spacing } from '../../constants/theme';
 import { useSettings } from '../../store/StoreProvider';
-import useAnatomyNames from '../diagram/useAnatomyNames';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
 import AppText from '../ui/AppText';
 import { useColors } from '../ui/ColorScheme';
 import OctagonImage from '../ui/OctagonImage';

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { lobeColors, spacing } from '../../constants/theme';
+import { CENTRAL_NODE_IDS, getGroupNodes, LOBE_GROUPS, SIDES } from '../anatomy/bronchusGroups';
 import LegendLabel from '../diagram/LegendLabel';
 import Sheet from '../ui/Sheet';
 import useLayout from '../ui/useLayout';
-import { CENTRAL_NODE_IDS, getGroupNodes, LOBE_GROUPS, SIDES } from './bronchusGroups';
 import JumpRow from './JumpRow';
 
 const MIN_WIDTH_FOR_GRID = 720;

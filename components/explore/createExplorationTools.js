@@ -1,5 +1,5 @@
 import { getNode } from '../../airway/tree';
-import { createTool } from './createTool';
+import { createTool } from '../scope/createTool';
 
 /** Returns the tool rail for the result of `useExploration`. */
 export function createExplorationTools(t, exploration, onChooseBronchus) {

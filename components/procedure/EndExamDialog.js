@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { countSegments, getNode, SEGMENT_TOTAL } from '../../airway/tree';
 import { getMissedSegmentIds } from '../../simulation/run';
 import { useProcedure } from '../../store/StoreProvider';
-import useAnatomyNames from '../diagram/useAnatomyNames';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
 import Dialog from '../ui/Dialog';
-import InfoRow from './InfoRow';
+import InfoRow from '../ui/InfoRow';
 
 const SIDES = ['R', 'L'];
 

@@ -3,10 +3,10 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { scopeColors } from '../../constants/theme';
 import { useProcedure } from '../../store/StoreProvider';
-import useAnatomyNames from '../diagram/useAnatomyNames';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
+import useStatusStyle from '../scope/useStatusStyle';
 import AppText from '../ui/AppText';
-import useAnnouncement from './useAnnouncement';
-import useStatusStyle from './useStatusStyle';
+import useAnnouncement from '../ui/useAnnouncement';
 
 function selectSentence({ instruction: { stepNumber, stepCount, key, params } }) {
   return { stepNumber, stepCount, key, nodeId: params.nodeId, zone: params.zone };

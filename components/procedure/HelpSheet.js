@@ -4,9 +4,9 @@ import { MAX_SCORES } from '../../simulation/scoring';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Columns from '../ui/Columns';
+import InfoRow from '../ui/InfoRow';
 import Section from '../ui/Section';
 import Sheet from '../ui/Sheet';
-import InfoRow from './InfoRow';
 
 const READOUTS = [
   { key: 'time', icon: 'timer', tone: 'primary' },

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { SEGMENT_TOTAL } from '../../airway/tree';
 import { spacing, typography } from '../../constants/theme';
 import { useProcedure } from '../../store/StoreProvider';
-import useAnatomyNames from '../diagram/useAnatomyNames';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
 import { estimateTextWidth } from '../scope/textWidth';
+import useStatusStyle from '../scope/useStatusStyle';
 import AppText from '../ui/AppText';
 import Pill from '../ui/Pill';
-import useAnnouncement from './useAnnouncement';
-import useStatusStyle from './useStatusStyle';
+import useAnnouncement from '../ui/useAnnouncement';
 
 const PILLS_WIDTH = 130;
 /** Two lines hold less than twice the width, because they break between words. */

@@ -4,7 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { durationsMs, radii, scopeColors, spacing, tones } from '../../constants/theme';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
-import useAnnouncement from './useAnnouncement';
+import useAnnouncement from '../ui/useAnnouncement';
 
 const ENTERING = FadeIn.duration(durationsMs.short);
 const SIZES = [

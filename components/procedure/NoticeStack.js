@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useProcedure } from '../../store/StoreProvider';
-import useAnatomyNames from '../diagram/useAnatomyNames';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
 import NoticeCard from './NoticeCard';
 import useCaseBrief from './useCaseBrief';
 

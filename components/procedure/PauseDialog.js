@@ -7,8 +7,8 @@ import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Dialog from '../ui/Dialog';
 import Icon from '../ui/Icon';
+import InfoRow from '../ui/InfoRow';
 import useLayout from '../ui/useLayout';
-import InfoRow from './InfoRow';
 import useCaseBrief from './useCaseBrief';
 
 const MENU_ITEMS = [

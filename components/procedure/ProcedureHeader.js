@@ -4,9 +4,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { MIN_TOUCH_TARGET, radii, scopeColors, spacing } from '../../constants/theme';
 import { useProcedure } from '../../store/StoreProvider';
+import ReadoutBar from '../readouts/ReadoutBar';
 import TapArea from '../scope/TapArea';
 import Icon from '../ui/Icon';
-import ReadoutBar from './ReadoutBar';
 
 function selectFigures({ readouts }) {
   const { elapsedSeconds, contactCount, cough, sedationGauge, sedationLevel, spo2 } = readouts;

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useProcedure } from '../../store/StoreProvider';
+import useStatusStyle from '../scope/useStatusStyle';
 import AppText from '../ui/AppText';
 import GuideText from './GuideText';
 import LocationHeading from './LocationHeading';
 import useCaseBrief from './useCaseBrief';
-import useStatusStyle from './useStatusStyle';
 
 function BriefText() {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { tones } from '../../constants/theme';
 import { useProcedure } from '../../store/StoreProvider';
-import useAnatomyNames from '../diagram/useAnatomyNames';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
+import ToolIcon from '../scope/ToolIcon';
 import useLayout from '../ui/useLayout';
-import ToolIcon from './ToolIcon';
 
 const ICON_SIZES = { phone: 18, tablet: 20 };
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import useAnatomyNames from '../diagram/useAnatomyNames';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
 import Card from '../ui/Card';
 import { useColors } from '../ui/ColorScheme';
 import Icon from '../ui/Icon';

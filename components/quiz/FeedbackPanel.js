@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import useAnatomyNames from '../diagram/useAnatomyNames';
-import BronchusHeading from '../explore/BronchusHeading';
-import LandmarkFact from '../explore/LandmarkFact';
-import LocationFigure from '../explore/LocationFigure';
-import PanelCard from '../explore/PanelCard';
-import RouteFact from '../explore/RouteFact';
+import BronchusHeading from '../anatomy/BronchusHeading';
+import LandmarkFact from '../anatomy/LandmarkFact';
+import LocationFigure from '../anatomy/LocationFigure';
+import RouteFact from '../anatomy/RouteFact';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
+import PanelCard from '../scope/PanelCard';
 import useScopeLayout from '../scope/useScopeLayout';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { getNode } from '../../airway/tree';
 import { getLocatedAnswer, QUESTION_COUNT } from '../../simulation/quizRound';
 import { useSettings } from '../../store/StoreProvider';
-import { createTool } from '../explore/createTool';
-import MiniMap from '../explore/MiniMap';
-import ScopeStatus from '../explore/ScopeStatus';
+import BronchusStatus from '../anatomy/BronchusStatus';
+import { createTool } from '../scope/createTool';
 import EndoscopeView from '../scope/EndoscopeView';
+import MiniMap from '../scope/MiniMap';
 import ScopeLayout from '../scope/ScopeLayout';
 import FeedbackPanel from './FeedbackPanel';
 import NameQuestionPanel from './NameQuestionPanel';
@@ -74,7 +74,7 @@ export default function QuizQuestion({ mode, round, onBack }) {
         />
       )}
       status={
-        <ScopeStatus
+        <BronchusStatus
           nodeId={nodeId}
           message={t(isInBronchus ? 'quiz.find.inside' : 'quiz.find.outside')}
         />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import useRunSubtitle from '../results/useRunSubtitle';
+import useRunSubtitle from '../run/useRunSubtitle';
 import BackButton from '../ui/BackButton';
 import ScreenHeader from '../ui/ScreenHeader';
 import useLayout from '../ui/useLayout';

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import ReadoutBar from '../procedure/ReadoutBar';
+import ReadoutBar from '../readouts/ReadoutBar';
 
 const selectReadouts = (state) => ({
   elapsedSeconds: state.elapsedSeconds,

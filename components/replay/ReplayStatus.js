@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import { SEGMENT_TOTAL } from '../../airway/tree';
 import { spacing } from '../../constants/theme';
-import useAnatomyNames from '../diagram/useAnatomyNames';
-import EventSummary from '../results/EventSummary';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
+import EventSummary from '../run/EventSummary';
 import AppText from '../ui/AppText';
 import Pill from '../ui/Pill';
 import useLayout from '../ui/useLayout';

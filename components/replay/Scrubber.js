@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 
 import { MIN_TOUCH_TARGET } from '../../constants/theme';
 import { formatDuration } from '../../utils/format';
-import EventLegend from '../results/EventLegend';
-import { getTimeAtX } from '../results/EventMarks';
+import EventLegend from '../run/EventLegend';
+import { getTimeAtX } from '../run/EventMarks';
 import AppText from '../ui/AppText';
 import useMeasuredSize from '../ui/useMeasuredSize';
 import ScrubberTrack from './ScrubberTrack';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { radii, scopeColors } from '../../constants/theme';
-import EventMarks, { getTimeX, MARKS_HEIGHT } from '../results/EventMarks';
+import EventMarks, { getTimeX, MARKS_HEIGHT } from '../run/EventMarks';
 import useSnapshotListener from '../scope/useSnapshotListener';
 
 const TRACK_HEIGHT = 6;

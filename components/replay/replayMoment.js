@@ -1,6 +1,6 @@
 import { countSegments } from '../../airway/tree';
 import { filterEvents } from '../../simulation/events';
-import { getTimelineEvents } from '../results/timelineEvents';
+import { getTimelineEvents } from '../run/timelineEvents';
 
 /** Returns what the first `eventCount` of `events` amount to. */
 export function summarizeEvents(events, eventCount) {

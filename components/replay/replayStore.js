@@ -4,7 +4,7 @@ import { FORCEPS_BITE_MS } from '../../simulation/effects';
 import { openReplay } from '../../simulation/replay';
 import { createScopeChannel } from '../../store/scopeChannel';
 import { clamp } from '../../utils/math';
-import { getTimelineEvents } from '../results/timelineEvents';
+import { getTimelineEvents } from '../run/timelineEvents';
 import { countEventsUntil, summarizeEvents } from './replayMoment';
 
 const SPEEDS = [1, 2, 4, 8, 0.5];

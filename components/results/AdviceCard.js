@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import useAnatomyNames from '../diagram/useAnatomyNames';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
 import IconTile from '../ui/IconTile';
 import LabelBlock from '../ui/LabelBlock';
 import { describeCleanRun, describeFinding } from './adviceText';

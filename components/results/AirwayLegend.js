@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { lightColors, radii, tones } from '../../constants/theme';
-import Legend from './Legend';
+import Legend from '../ui/Legend';
 
 const SYMBOL_KEYS = ['visited', 'missed', 'contact', 'lesion'];
 

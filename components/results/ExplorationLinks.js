@@ -6,7 +6,7 @@ import { getNode } from '../../airway/tree';
 import { ROUTES } from '../../constants/routes';
 import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import { getMissedSegmentIds } from '../../simulation/run';
-import useAnatomyNames from '../diagram/useAnatomyNames';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
 

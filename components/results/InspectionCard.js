@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getLobeGroup } from '../../airway/tree';
 import { lightColors, lobeColors, radii, spacing } from '../../constants/theme';
 import { formatDuration } from '../../utils/format';
-import useAnatomyNames from '../diagram/useAnatomyNames';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
 import AppText from '../ui/AppText';
 import FigureRow from './FigureRow';
 import TitledCard from './TitledCard';

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { filterEvents } from '../../simulation/events';
 import { findWastedSprays } from '../../simulation/sprayWaste';
+import { getTimelineEvents, MARKED_EVENT_TONES } from '../run/timelineEvents';
 import Button from '../ui/Button';
 import Chip from '../ui/Chip';
-import { getTimelineEvents, MARKED_EVENT_TONES } from './timelineEvents';
 import TimelineRow from './TimelineRow';
 import TitledCard from './TitledCard';
 

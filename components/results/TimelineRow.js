@@ -6,12 +6,12 @@ import { StyleSheet } from 'react-native';
 import { ROUTES } from '../../constants/routes';
 import { lightColors, MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import { formatDuration } from '../../utils/format';
-import useAnatomyNames from '../diagram/useAnatomyNames';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
+import EventSummary from '../run/EventSummary';
+import { describeEvent } from '../run/timelineEvents';
 import Icon from '../ui/Icon';
 import Pill from '../ui/Pill';
 import Touchable from '../ui/Touchable';
-import EventSummary from './EventSummary';
-import { describeEvent } from './timelineEvents';
 
 function TimelineRow({ runId, event, isWasted }) {
   const { t } = useTranslation();

@@ -7,10 +7,10 @@ import { MIN_SPO2, OVERSEDATION_LEVEL, SAFE_SPO2 } from '../../simulation/oxygen
 import { MAX_SEDATION_GAUGE, SEDATED_LEVEL } from '../../simulation/sedation';
 import { getVitalsSeries } from '../../simulation/vitals';
 import { formatDuration } from '../../utils/format';
+import EventLegend from '../run/EventLegend';
+import EventMarks from '../run/EventMarks';
 import AppText from '../ui/AppText';
 import useMeasuredSize from '../ui/useMeasuredSize';
-import EventLegend from './EventLegend';
-import EventMarks from './EventMarks';
 import TitledCard from './TitledCard';
 import VitalsTrace, { AXIS_WIDTH } from './VitalsTrace';
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 
 import { lightColors, spacing, tones, typography } from '../../constants/theme';
+import { getTimeX } from '../run/EventMarks';
 import AppText from '../ui/AppText';
-import { getTimeX } from './EventMarks';
 
 /** Width of the column of threshold labels to the left of every plot. */
 export const AXIS_WIDTH = 20;

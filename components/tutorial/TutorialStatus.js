@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, scopeColors, spacing, tones } from '../../constants/theme';
-import useAnnouncement from '../procedure/useAnnouncement';
-import useStatusStyle from '../procedure/useStatusStyle';
+import useStatusStyle from '../scope/useStatusStyle';
 import AppText from '../ui/AppText';
+import useAnnouncement from '../ui/useAnnouncement';
 import { EXERCISE_COUNT, TUTORIAL_STEPS } from './tutorialSteps';
 
 function getDotColor(index, stepIndex) {

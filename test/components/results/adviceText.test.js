@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
-import useAnatomyNames from '../../../components/diagram/useAnatomyNames';
+import useAnatomyNames from '../../../components/anatomy/useAnatomyNames';
 import { describeCleanRun, describeFinding } from '../../../components/results/adviceText';
 import { createI18n, LANGUAGES } from '../../../locales/i18n';
 import { FINDING_IDS } from '../../../simulation/review';

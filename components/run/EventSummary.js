@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii } from '../../constants/theme';
 import { formatDuration } from '../../utils/format';
-import useAnatomyNames from '../diagram/useAnatomyNames';
-import ToolIcon from '../procedure/ToolIcon';
+import useAnatomyNames from '../anatomy/useAnatomyNames';
+import ToolIcon from '../scope/ToolIcon';
 import AppText from '../ui/AppText';
 import { useTone } from '../ui/ColorScheme';
 import Icon from '../ui/Icon';

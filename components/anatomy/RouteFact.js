@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { getRoute } from '../../airway/tree';
-import useAnatomyNames from '../diagram/useAnatomyNames';
 import { isContinuation } from './bronchusGroups';
 import FactRow from './FactRow';
+import useAnatomyNames from './useAnatomyNames';
 
 const ROUTE_SEPARATOR = ' › ';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import useAnatomyNames from '../diagram/useAnatomyNames';
 import FactRow from './FactRow';
+import useAnatomyNames from './useAnatomyNames';
 
 export default function LandmarkFact({ nodeId }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { radii, scopeColors, spacing } from '../../constants/theme';
-import useScopeLayout from '../scope/useScopeLayout';
+import useScopeLayout from './useScopeLayout';
 
 /** Fills the panel slot of a `ScopeLayout`: a body that scrolls if it must, above fixed `actions`. */
 export default function PanelCard({ actions, testID, children }) {

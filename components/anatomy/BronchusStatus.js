@@ -9,7 +9,7 @@ import BronchusHeading from './BronchusHeading';
 const MAX_COMPACT_CAPTION_LENGTH = 60;
 
 /** Fills the status slot of a `ScopeLayout` with a node's names and one `message`. */
-export default function ScopeStatus({ nodeId, message }) {
+export default function BronchusStatus({ nodeId, message }) {
   const { isTablet, isCompact } = useScopeLayout();
   const phoneVariant =
     isCompact && message.length > MAX_COMPACT_CAPTION_LENGTH ? 'micro' : 'caption';

@@ -1,4 +1,4 @@
-import useScopeLayout from '../scope/useScopeLayout';
+import useScopeLayout from './useScopeLayout';
 
 const STACKED_MAX_WIDTH = 280;
 const NARROW_MAX_WIDTH = 140;

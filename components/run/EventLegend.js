@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import Legend from '../ui/Legend';
 import { EventSymbol } from './EventMarks';
-import Legend from './Legend';
 import { MARKED_EVENT_TONES } from './timelineEvents';
 
 export default function EventLegend() {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import IconTile from '../ui/IconTile';
-import LabelBlock from '../ui/LabelBlock';
+import IconTile from './IconTile';
+import LabelBlock from './LabelBlock';
 
 const TILE_SIZE = 32;
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import AppText from '../ui/AppText';
+import AppText from './AppText';
 
 /** The key to a drawing. Each of `items` is `{ label, symbol }`, where `symbol` is an element. */
 export default function Legend({ items }) {

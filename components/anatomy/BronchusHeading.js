@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import useAnatomyNames from '../diagram/useAnatomyNames';
 import useScopeLayout from '../scope/useScopeLayout';
 import AppText from '../ui/AppText';
+import useAnatomyNames from './useAnatomyNames';
 
 /** A node's label, then its anatomical name where that says more, then `children`. */
 export default function BronchusHeading({ nodeId, children }) {

@@ -1,5 +1,5 @@
 import AirwayDiagram from '../diagram/AirwayDiagram';
-import useScopeLayout from '../scope/useScopeLayout';
+import useScopeLayout from './useScopeLayout';
 
 /** An `AirwayDiagram` that fills the map slot of a `ScopeLayout`. */
 export default function MiniMap(diagramProps) {
