@@ -3,11 +3,11 @@ import { RETURNING_LEARNER_SETTINGS } from '../../support/returningLearner';
 import { DEVICES, emulateDevice } from './devices';
 
 /**
- * Opens the app on Title, for a learner who has accepted the disclaimer and seen the tutorial.
+ * Launches the app for a learner who has accepted the disclaimer and seen the tutorial.
  * `settings` overrides that, and null means a fresh install. `entries` are further stored records.
  * Both are written only into an empty store, so `page.reload()` acts as a relaunch.
  */
-export async function openApp(page, { device = DEVICES['390x844'], settings, entries } = {}) {
+export async function launchApp(page, { device = DEVICES['390x844'], settings, entries } = {}) {
   const settingsEntries =
     settings === null ? {} : createSettingsEntries({ ...RETURNING_LEARNER_SETTINGS, ...settings });
   await emulateDevice(page, device);
@@ -19,6 +19,11 @@ export async function openApp(page, { device = DEVICES['390x844'], settings, ent
     { ...settingsEntries, ...entries },
   );
   await page.goto('/');
+}
+
+/** Launches the app with the `options` of `launchApp` and waits for Title. */
+export async function openApp(page, options) {
+  await launchApp(page, options);
   await page.getByTestId('title-screen').waitFor();
 }
 

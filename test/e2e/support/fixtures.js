@@ -6,7 +6,9 @@ export { expect };
 
 /** Playwright's `test`, which also fails on a page error or a request beyond the app's own files. */
 export const test = baseTest.extend({
-  async page({ page, baseURL }, provide) {
+  expectedErrorPattern: [undefined, { option: true }],
+
+  async page({ page, baseURL, expectedErrorPattern }, provide) {
     const errors = [];
     const externalUrls = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
@@ -21,7 +23,8 @@ export const test = baseTest.extend({
 
     await provide(page);
 
-    expect(errors, 'page errors').toEqual([]);
+    const unexpectedErrors = errors.filter((error) => !expectedErrorPattern?.test(error));
+    expect(unexpectedErrors, 'page errors').toEqual([]);
     expect(externalUrls, 'requests beyond the app').toEqual([]);
   },
 });
