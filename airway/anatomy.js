@@ -1,5 +1,7 @@
 export const LEVELS = ['upper', 'trachea', 'carina', 'main', 'trunk', 'lobar', 'segmental'];
 
+export const SIDES = ['R', 'L'];
+
 export const ZONES = [
   'upper_airway',
   'trachea',

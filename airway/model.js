@@ -1,5 +1,6 @@
 import { vec3 } from 'gl-matrix';
 
+import { MM_PER_CM } from '../utils/units';
 import { MEMBRANOUS_IDS } from './anatomy';
 import { SUBGLOTTIS_LENGTH_MM } from './larynx';
 import { createOpening, findEntranceDepth } from './opening';
@@ -23,7 +24,7 @@ function createSubtree(record, parent, records, nodes) {
   const radiusMm = record.diameterMm / 2;
   const tube = createTube(parent?.tube, {
     direction: vec3.normalize([], record.direction),
-    lengthMm: record.lengthCm * 10,
+    lengthMm: record.lengthCm * MM_PER_CM,
     radiusMm,
     membraneWeight: MEMBRANOUS_IDS.includes(record.id) ? 1 : 0,
     isBranch,

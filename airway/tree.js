@@ -1,7 +1,7 @@
 import { DOUBLE_SEGMENT_ID, LOBAR_IDS, SEGMENT_IDS } from './anatomy';
 import { getModel } from './model';
 
-export { ZONES } from './anatomy';
+export { SIDES, ZONES } from './anatomy';
 
 const LOBE_GROUPS_BY_ZONE = {
   R_upper: 'upper',
@@ -32,6 +32,14 @@ export const getRoute = (nodeId) => getNode(nodeId).route;
 
 /** Whether `ancestorId` is `nodeId` or lies on the route to it. */
 export const isOnRoute = (ancestorId, nodeId) => getRoute(nodeId).includes(getNode(ancestorId));
+
+/** Whether `nodeId` is in one of the lungs, that is, beyond the carina. */
+export const isBronchus = (nodeId) => getNode(nodeId).side !== 'C';
+
+export const isSegment = (nodeId) => getNode(nodeId).level === 'segmental';
+
+/** Whether `node` only continues its parent, under the same name. */
+export const isContinuation = (node) => node.labelEn === node.parent?.labelEn;
 
 export function getNodeLabel(nodeId, language) {
   const { labelJa, labelEn } = getNode(nodeId);

@@ -32,7 +32,7 @@ export default function TitleScreen() {
           </View>
           <View style={styles.menuColumn}>
             <LanguageToggle />
-            <View style={styles.centred}>
+            <View style={styles.centered}>
               <TitleMenu />
             </View>
           </View>
@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   tabletColumns: { gap: 2 * spacing.xxl },
   heroColumn: { flex: 5, gap: spacing.sm, paddingTop: spacing.sm },
   menuColumn: { flex: 6, gap: spacing.sm },
-  centred: { flexGrow: 1, justifyContent: 'center' },
+  centered: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
 import EndoscopeView from '../components/scope/EndoscopeView';
+import MiniMap from '../components/scope/MiniMap';
 import ScopeLayout from '../components/scope/ScopeLayout';
 import TutorialHeader from '../components/tutorial/TutorialHeader';
-import TutorialMap from '../components/tutorial/TutorialMap';
 import TutorialStatus from '../components/tutorial/TutorialStatus';
 import { EXERCISE_COUNT, TUTORIAL_STEPS } from '../components/tutorial/tutorialSteps';
 import useTutorial from '../components/tutorial/useTutorial';
@@ -39,7 +39,7 @@ export default function TutorialScreen({ navigation, route }) {
         <EndoscopeView channel={channel} size={size} isSteerable labelMode="all" />
       )}
       status={<TutorialStatus stepIndex={stepIndex} />}
-      map={showMiniMap && <TutorialMap nodeId={nodeId} />}
+      map={showMiniMap && <MiniMap colorBy="visited" currentNodeId={nodeId} />}
       highlightedControl={TUTORIAL_STEPS[stepIndex].control}
     />
   );

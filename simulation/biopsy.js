@@ -3,6 +3,7 @@ import { vec3 } from 'gl-matrix';
 import { castRay } from '../airway/distanceField';
 import { getNode } from '../airway/tree';
 import { toDegrees } from '../utils/math';
+import { MM_PER_CM } from '../utils/units';
 import { projectPoint } from './lens';
 import { intersectSphere } from './lesion';
 import { getCamera } from './scope';
@@ -105,7 +106,7 @@ export function assessBiopsy(scope, lesion) {
   if (!point) return NOT_VISIBLE;
 
   const toPoint = vec3.subtract([], point, scope.position);
-  const distanceCm = vec3.length(toPoint) / 10;
+  const distanceCm = vec3.length(toPoint) / MM_PER_CM;
   const angleDeg = toDegrees(vec3.angle(toPoint, viewDirection));
   const cue = selectCue(distanceCm, angleDeg);
   return {

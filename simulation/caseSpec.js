@@ -4,6 +4,8 @@ import { createRandom, drawBetween, drawItem } from '../utils/random';
 /** Where the lesion's centre lies past the entrance, relative to the diameter of its bronchus. */
 const DEPTH_RANGES = { basic: [0.55, 0.8], standard: [0.75, 1.15] };
 
+export const DIFFICULTIES = Object.keys(DEPTH_RANGES);
+
 /** Draws the lesion's site from `seed`. The same seed and difficulty give the same case. */
 export function createCaseSpec(seed, difficulty) {
   const random = createRandom(seed);

@@ -1,4 +1,5 @@
 import { smoothstep } from '../utils/math';
+import { MM_PER_CM } from '../utils/units';
 
 export const FORCEPS_DURATION_MS = 1800;
 export const FORCEPS_BITE_MS = 0.55 * FORCEPS_DURATION_MS;
@@ -11,7 +12,6 @@ const SHAKE_FADE_MS = 400;
 const BLEED_ONSET_MS = 1200;
 /** Strength of the red-out for as long as the tip rests on the wall. */
 const TOUCHING_TINT = 0.45;
-const MM_PER_CM = 10;
 
 /**
  * The effect state is a fold over the event list, so a replay can rebuild it at any time. Each

@@ -1,4 +1,4 @@
-import { getNode, isOnRoute } from '../airway/tree';
+import { getNode, isContinuation, isOnRoute, isSegment } from '../airway/tree';
 import { isBeforeBronchi } from './guideProgress';
 import { getLesion } from './lesion';
 import { findNextNodeId } from './navigation';
@@ -39,7 +39,7 @@ function selectAdvanceKey(session, subject, nextNode) {
 function selectWithdrawKey({ scope, visitedNodeIds }, subject, nextNode, targetNodeId) {
   if (subject === 'lesion') return scope.isTouching ? 'backOff' : 'lesion.withdraw';
   if (isOnRoute(scope.routeNodeId, targetNodeId)) return 'backOff';
-  const lastSegmentId = visitedNodeIds.findLast((id) => getNode(id).level === 'segmental');
+  const lastSegmentId = visitedNodeIds.findLast(isSegment);
   const isReturning = lastSegmentId !== undefined && isOnRoute(scope.nodeId, lastSegmentId);
   if (!isReturning && !isOnRoute(scope.nodeId, targetNodeId)) return 'wrongBronchus';
   return LANDMARK_NODE_IDS.includes(nextNode.parentId)
@@ -57,8 +57,7 @@ function isBackingOff({ heldMotion, heldMs, clearanceMm }) {
 
 /** A node that continues its parent under the same name is named by the branch beyond it. */
 function getNamedNodeId(nextNode, targetNodeId) {
-  const isContinuation = nextNode.labelEn === nextNode.parent?.labelEn;
-  return isContinuation ? findNextNodeId(nextNode.id, targetNodeId) : nextNode.id;
+  return isContinuation(nextNode) ? findNextNodeId(nextNode.id, targetNodeId) : nextNode.id;
 }
 
 /** `subject` is what the learner steers at: 'cords', 'opening' or 'lesion'. */

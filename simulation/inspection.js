@@ -1,4 +1,4 @@
-import { countSegments, getNode, getSegments } from '../airway/tree';
+import { countSegments, getNode, getSegments, isSegment } from '../airway/tree';
 import { filterEvents, findEvent } from './events';
 
 const LUNG_COUNT = 2;
@@ -13,9 +13,7 @@ function isNextSegment(previousId, nodeId) {
 /** Returns the order of the first visits to the segments, and the measures of an inspection. */
 export function measureInspection({ events, elapsedMs, visitedNodeIds }) {
   const insertionMs = findEvent(events, 'insertion')?.tMs ?? 0;
-  const visits = filterEvents(events, 'visit').filter(
-    (visit) => getNode(visit.nodeId).level === 'segmental',
-  );
+  const visits = filterEvents(events, 'visit').filter((visit) => isSegment(visit.nodeId));
   const order = visits.map(({ nodeId, tMs }, index) => ({
     nodeId,
     tMs,

@@ -5,6 +5,7 @@ import { castRay, computeWallDistance, computeWallNormal } from '../airway/dista
 import { getNode } from '../airway/tree';
 import { toRadians } from '../utils/math';
 import { createRandom, drawBetween, drawItem } from '../utils/random';
+import { MM_PER_CM } from '../utils/units';
 import { createLesionShape, LESION_FORMS } from './lesionShape';
 
 /** The lesion's height relative to the diameter of its bronchus. The rules allow 0.4. */
@@ -25,7 +26,7 @@ const lesionsByCaseSpec = new WeakMap();
 /** Finds the point of the wall that `caseSpec` names, with the lumen's diameter there. */
 function findWallSite({ lesionNodeId, lesionDepthCm, lesionOffsetDeg }) {
   const node = getNode(lesionNodeId);
-  const depthMm = node.entranceDepthMm + lesionDepthCm * 10;
+  const depthMm = node.entranceDepthMm + lesionDepthCm * MM_PER_CM;
   const { position, tangent, up } = sampleRoute(node.id, depthMm);
   const offsetRad = toRadians(lesionOffsetDeg);
   const outward = vec3.scale([], up, Math.cos(offsetRad));

@@ -1,4 +1,4 @@
-import { getNode, getRoute, isOnRoute } from '../airway/tree';
+import { getNode, getRoute, isOnRoute, isSegment } from '../airway/tree';
 import { createRandom, shuffleItems } from '../utils/random';
 import { getMastery, getQuizNodeIds } from './quizProgress';
 
@@ -8,8 +8,6 @@ export const CHOICE_COUNT = 4;
 const WEIGHT_BY_MASTERY = { missed: 12, new: 3, learning: 2, known: 0.5 };
 /** Added to the tree distance, in edges, of a choice that is not of the answer's kind. */
 const OTHER_KIND_PENALTY = 3;
-
-const isSegment = (nodeId) => getNode(nodeId).level === 'segmental';
 
 /** Weighted sampling without replacement (Efraimidis-Spirakis). */
 function drawQuestionNodeIds(random, side, progress) {

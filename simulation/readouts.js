@@ -1,4 +1,5 @@
 import { countSegments } from '../airway/tree';
+import { toWholeSeconds } from '../utils/units';
 import { getCoughLevel } from './cough';
 import { isLensBlurred } from './effects';
 import { isDesaturated } from './oxygenSaturation';
@@ -19,7 +20,7 @@ function internZoneList(zones) {
 export function getReadouts(session) {
   const { nodeId } = session.scope;
   return {
-    elapsedSeconds: Math.floor(session.elapsedMs / 1000),
+    elapsedSeconds: toWholeSeconds(session.elapsedMs),
     contactCount: session.contactCount,
     cough: getCoughLevel(session.cough),
     sedationGauge: session.sedation.gauge,

@@ -4,6 +4,7 @@ import { LARYNX_VIEW_DISTANCE_MM } from '../airway/larynx';
 import { locatePoint } from '../airway/location';
 import { getNode, getRoute } from '../airway/tree';
 import { clamp, wrapDegrees } from '../utils/math';
+import { MS_PER_SECOND } from '../utils/units';
 import { advanceTip, withdrawTip } from './scopeMotion';
 import { getViewOrientation } from './scopeOrientation';
 
@@ -67,7 +68,7 @@ export function steerScope(scope, rotationDeltaDeg, angulationDeltaDeg) {
 /** Returns the distance covered in the first `heldMs` of a hold. */
 function computeHoldDistance(heldMs) {
   const slowMs = Math.min(heldMs, SLOW_HOLD_DURATION_MS);
-  return (slowMs * SLOW_SPEED_MM_PER_S + (heldMs - slowMs) * FAST_SPEED_MM_PER_S) / 1000;
+  return (slowMs * SLOW_SPEED_MM_PER_S + (heldMs - slowMs) * FAST_SPEED_MM_PER_S) / MS_PER_SECOND;
 }
 
 /** Extends the current hold by `deltaMs`, or starts a new one. Returns the distance to move. */

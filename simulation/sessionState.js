@@ -1,15 +1,9 @@
 import { getNode } from '../airway/tree';
 
-/** In order of progress. The last two are final. */
-export const SESSION_STATES = [
-  'pre_sedation',
-  'sedated',
-  'inserted',
-  'lesion_found',
-  'biopsied',
-  'completed',
-  'abandoned',
-];
+export const RUNNING_STATES = ['pre_sedation', 'sedated', 'inserted', 'lesion_found', 'biopsied'];
+export const FINAL_STATES = ['completed', 'abandoned'];
+/** In order of progress. */
+export const SESSION_STATES = [...RUNNING_STATES, ...FINAL_STATES];
 
 export function hasReachedState(session, state) {
   return SESSION_STATES.indexOf(session.state) >= SESSION_STATES.indexOf(state);

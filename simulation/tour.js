@@ -1,7 +1,8 @@
 import { quat, vec3 } from 'gl-matrix';
 
-import { getNode } from '../airway/tree';
+import { isBronchus } from '../airway/tree';
 import { clamp, lerp, smoothstep, wrapDegrees } from '../utils/math';
+import { MS_PER_SECOND } from '../utils/units';
 import { computeRouteSteering, hasArrivedAt, locateOnRoute } from './navigation';
 import { createScopeAt, steerScope } from './scope';
 import { advanceTip } from './scopeMotion';
@@ -30,7 +31,7 @@ export function createTour(targetNodeId, { operatorPosition, shouldEnter = false
     scope: createScopeAt('CARINA', startDepthMm, { operatorPosition }),
     isDone: false,
     targetNodeId,
-    shouldEnter: shouldEnter && getNode(targetNodeId).side !== 'C',
+    shouldEnter: shouldEnter && isBronchus(targetNodeId),
     viewpoint,
     phase: 'approach',
     phaseMs: 0,
@@ -48,7 +49,7 @@ function startPhase(tour, phase) {
 function followRoute(scope, nodeId, deltaMs) {
   const steering = computeRouteSteering(scope, locateOnRoute(scope, nodeId), nodeId);
   const fraction = 1 - Math.exp(-deltaMs / STEERING_TIME_CONSTANT_MS);
-  const maxRotationDeg = (MAX_ROTATION_DEG_PER_S * deltaMs) / 1000;
+  const maxRotationDeg = (MAX_ROTATION_DEG_PER_S * deltaMs) / MS_PER_SECOND;
   steerScope(
     scope,
     clamp(steering.rotationDeltaDeg * fraction, -maxRotationDeg, maxRotationDeg),
@@ -56,7 +57,7 @@ function followRoute(scope, nodeId, deltaMs) {
   );
   const speedMmPerS =
     SPEED_MM_PER_S * (1 - smoothstep(SLOW_ERROR_DEG, STOP_ERROR_DEG, steering.errorDeg));
-  advanceTip(scope, (speedMmPerS * deltaMs) / 1000);
+  advanceTip(scope, (speedMmPerS * deltaMs) / MS_PER_SECOND);
 }
 
 function stepApproach(tour, deltaMs) {
@@ -70,7 +71,7 @@ function stepApproach(tour, deltaMs) {
 function stepSettle(tour) {
   const { scope, settleStart: start, viewpoint: end } = tour;
   const turnDeg = wrapDegrees(end.rotationDeg - start.rotationDeg);
-  const durationMs = SETTLE_BASE_MS + (Math.abs(turnDeg) / MAX_ROTATION_DEG_PER_S) * 1000;
+  const durationMs = SETTLE_BASE_MS + (Math.abs(turnDeg) / MAX_ROTATION_DEG_PER_S) * MS_PER_SECOND;
   if (tour.phaseMs >= durationMs) {
     Object.assign(scope, end);
     startPhase(tour, tour.shouldEnter ? 'enter' : 'done');

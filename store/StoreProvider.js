@@ -1,6 +1,8 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { guardHaptics } from './guardHaptics';
+
 const StoreContext = createContext(null);
 
 export default function StoreProvider({ stores, children }) {
@@ -34,15 +36,5 @@ export function useStorageStatus(selector) {
 /** Returns a stable copy of the haptics dependency that does nothing while the setting is off. */
 export function useHaptics() {
   const { dependencies, settings } = useStores();
-  return useMemo(() => {
-    const createGuardedEffect = (name) => () => {
-      if (settings.getState().haptics) dependencies.haptics[name]();
-    };
-    return {
-      playContact: createGuardedEffect('playContact'),
-      playSelection: createGuardedEffect('playSelection'),
-      playSuccess: createGuardedEffect('playSuccess'),
-      playWarning: createGuardedEffect('playWarning'),
-    };
-  }, [dependencies, settings]);
+  return useMemo(() => guardHaptics(dependencies.haptics, settings), [dependencies, settings]);
 }

@@ -3,6 +3,9 @@ import { getGuideInstruction } from '../simulation/guide';
 import { getLesion } from '../simulation/lesion';
 import { getReadouts } from '../simulation/readouts';
 
+/** The shortest time between two updates of the displayed state, unless an event occurs. */
+export const PUBLISH_INTERVAL_MS = 125;
+
 /** Returns what the endoscopic view and the knobs draw. Published on every frame. */
 export function createSnapshot(session) {
   return {

@@ -1,4 +1,4 @@
-import { countSegments, getNode, SEGMENT_TOTAL } from '../airway/tree';
+import { countSegments, isSegment, SEGMENT_TOTAL } from '../airway/tree';
 import { FORCEPS_BITE_MS } from '../simulation/effects';
 import { addNotice, removeExpiredNotices } from './procedureNotices';
 
@@ -36,7 +36,7 @@ const EVENT_FEEDBACK = {
   pushBack: () => ({ key: 'pushBack', haptic: 'playWarning' }),
   expulsion: () => ({ key: 'expulsion', haptic: 'playWarning' }),
   visit({ nodeId }, { visitedNodeIds }) {
-    if (getNode(nodeId).level !== 'segmental') return {};
+    if (!isSegment(nodeId)) return {};
     const params = { visited: countSegments(visitedNodeIds), total: SEGMENT_TOTAL };
     return { key: 'segmentVisited', params, haptic: 'playSelection' };
   },
@@ -44,12 +44,12 @@ const EVENT_FEEDBACK = {
 };
 
 /** Turns the events of one session into notices and haptics, on the session's clock. */
-export function createFeedbackQueue(playHaptic) {
+export function createFeedbackQueue(haptics) {
   let pendingFeedback = [];
   let notices = [];
 
   return {
-    add(feedback) {
+    addFeedback(feedback) {
       pendingFeedback.push(feedback);
     },
 
@@ -64,7 +64,7 @@ export function createFeedbackQueue(playHaptic) {
       notices = removeExpiredNotices(notices, nowMs);
       for (const feedback of pendingFeedback.filter((entry) => !isDelayed(entry))) {
         if (feedback.key) notices = addNotice(notices, feedback, nowMs);
-        if (feedback.haptic) playHaptic(feedback.haptic);
+        if (feedback.haptic) haptics[feedback.haptic]();
       }
       pendingFeedback = pendingFeedback.filter(isDelayed);
       return notices;

@@ -16,11 +16,11 @@ import {
   sprayLidocaine,
   takeBiopsy,
 } from '../simulation/tools';
-import { createSnapshot, getDisplayedState } from './procedureDisplay';
+import { guardHaptics } from './guardHaptics';
+import { createSnapshot, getDisplayedState, PUBLISH_INTERVAL_MS } from './procedureDisplay';
 import { createFeedbackQueue } from './procedureFeedback';
 import { createScopeChannel } from './scopeChannel';
 
-const PUBLISH_INTERVAL_MS = 125;
 const AUTOSAVE_INTERVAL_MS = 5000;
 const ID_RADIX = 36;
 
@@ -38,7 +38,8 @@ const TOOLS = {
  * is mutated in place: subscribe only to its constant fields.
  */
 export function createProcedureStore({ dependencies, settings, history }) {
-  const { clock, appState, haptics, createSeed } = dependencies;
+  const { clock, appState, createSeed } = dependencies;
+  const haptics = guardHaptics(dependencies.haptics, settings);
   const channel = createScopeChannel();
   let appStateSubscription = null;
   let feedback = null;
@@ -49,10 +50,6 @@ export function createProcedureStore({ dependencies, settings, history }) {
   const getIsoTime = () => new Date(clock.getEpochMs()).toISOString();
   const createSessionId = () =>
     `${clock.getEpochMs().toString(ID_RADIX)}-${Math.random().toString(ID_RADIX).slice(2)}`;
-
-  function playHaptic(name) {
-    if (settings.getState().haptics) haptics[name]();
-  }
 
   function saveSession(session) {
     savedAtMs = session.elapsedMs;
@@ -77,23 +74,18 @@ export function createProcedureStore({ dependencies, settings, history }) {
     }
 
     function showNotice(key, haptic) {
-      feedback.add({ key, haptic });
+      feedback.addFeedback({ key, haptic });
       publishState();
     }
 
-    function clearInput() {
-      channel.release();
-      channel.takeInput();
-    }
-
     function openSession(session, isPaused) {
-      feedback = createFeedbackQueue(playHaptic);
+      feedback = createFeedbackQueue(haptics);
       handledEventCount = session.events.length;
       publishedAtMs = session.elapsedMs;
       appStateSubscription = appState.addEventListener('change', (status) => {
         if (status !== 'active') get().pauseCase();
       });
-      clearInput();
+      channel.clearInput();
       channel.publish(createSnapshot(session));
       set({ sessionId: session.id, session, isPaused, notices: [], ...getDisplayedState(session) });
       saveSession(session);
@@ -177,7 +169,7 @@ export function createProcedureStore({ dependencies, settings, history }) {
         publishState();
       },
 
-      skipWait() {
+      fastForwardCase() {
         if (isRunning() && skipTime(get().session)) showNotice('waited', 'playSelection');
       },
 
@@ -188,13 +180,13 @@ export function createProcedureStore({ dependencies, settings, history }) {
 
       pauseCase() {
         if (!isRunning()) return;
-        clearInput();
+        channel.clearInput();
         set({ isPaused: true, ...getDisplayedState(get().session) });
         saveSession(get().session);
       },
 
       continueCase() {
-        clearInput();
+        channel.clearInput();
         set({ isPaused: false });
       },
 

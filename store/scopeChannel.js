@@ -37,6 +37,12 @@ export function createScopeChannel() {
       angulationDeltaDeg = 0;
       return input;
     },
+    /** Releases every held motion and drops the deltas that no step has taken. */
+    clearInput() {
+      release();
+      rotationDeltaDeg = 0;
+      angulationDeltaDeg = 0;
+    },
     /** Returns the published angles plus the deltas that no step has taken yet. */
     getCommandedAngles: () => ({
       rotationDeg: (snapshot?.scope.rotationDeg ?? 0) + rotationDeltaDeg,

@@ -5,6 +5,8 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { ja } from 'date-fns/locale/ja';
 import { subDays } from 'date-fns/subDays';
 
+import { SECONDS_PER_MINUTE, toWholeSeconds } from './units';
+
 const DATE_FORMATS = {
   en: {
     locale: enGB,
@@ -24,10 +26,14 @@ const DATE_FORMATS = {
 
 const padTwoDigits = (value) => String(value).padStart(2, '0');
 
-/** Formats `durationMs` as minutes and whole seconds, such as "03:42" or "125:00". */
+/** Formats the integer `totalSeconds` as minutes and seconds, such as "03:42" or "125:00". */
+export function formatSeconds(totalSeconds) {
+  const minutes = Math.floor(totalSeconds / SECONDS_PER_MINUTE);
+  return `${padTwoDigits(minutes)}:${padTwoDigits(totalSeconds % SECONDS_PER_MINUTE)}`;
+}
+
 export function formatDuration(durationMs) {
-  const totalSeconds = Math.floor(durationMs / 1000);
-  return `${padTwoDigits(Math.floor(totalSeconds / 60))}:${padTwoDigits(totalSeconds % 60)}`;
+  return formatSeconds(toWholeSeconds(durationMs));
 }
 
 function getDateRange(date, nowMs) {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getRoute } from '../../airway/tree';
-import { isContinuation } from './bronchusGroups';
+import { getRoute, isBronchus, isContinuation } from '../../airway/tree';
 import FactRow from './FactRow';
 import useAnatomyNames from './useAnatomyNames';
 
@@ -9,7 +8,7 @@ const ROUTE_SEPARATOR = ' › ';
 
 function getRouteFromTrachea(nodeId) {
   return getRoute(nodeId).filter(
-    (node) => node.level === 'trachea' || (node.side !== 'C' && !isContinuation(node)),
+    (node) => node.level === 'trachea' || (isBronchus(node.id) && !isContinuation(node)),
   );
 }
 

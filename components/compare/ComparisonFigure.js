@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SIDES } from '../../airway/tree';
 import { spacing } from '../../constants/theme';
-import { SIDES } from '../anatomy/bronchusGroups';
 import FittedDiagram from '../diagram/FittedDiagram';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SIDES } from '../../airway/tree';
 import { lobeColors, spacing } from '../../constants/theme';
-import { SIDES } from '../anatomy/bronchusGroups';
 import LegendLabel from '../diagram/LegendLabel';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SIDES } from '../../airway/tree';
 import { scopeColors, spacing } from '../../constants/theme';
 import { clamp } from '../../utils/math';
-import { SIDES } from '../anatomy/bronchusGroups';
 import ColorScheme from '../ui/ColorScheme';
 import Sheet from '../ui/Sheet';
 import useLayout from '../ui/useLayout';

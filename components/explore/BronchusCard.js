@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getNode } from '../../airway/tree';
+import { isBronchus } from '../../airway/tree';
 import { getSteeringHint } from '../../simulation/viewpoint';
 import { useSettings } from '../../store/StoreProvider';
 import BronchusHeading from '../anatomy/BronchusHeading';
@@ -24,11 +24,10 @@ export default function BronchusCard({ nodeId, hasLesion, onShowMe, onSteer }) {
     () => getSteeringHint(nodeId, { operatorPosition }),
     [nodeId, operatorPosition],
   );
-  const isBronchus = getNode(nodeId).side !== 'C';
 
   const actions = (
     <>
-      {isBronchus && (
+      {isBronchus(nodeId) && (
         <Button
           isCompact
           variant="secondary"
@@ -53,16 +52,18 @@ export default function BronchusCard({ nodeId, hasLesion, onShowMe, onSteer }) {
   return (
     <PanelCard testID="bronchus-card" actions={actions}>
       <BronchusHeading nodeId={nodeId}>
-        {hasLesion && <Pill tone="violet" label={t('explore.lesion')} />}
+        {hasLesion && <Pill tone="violet" label={t('scope.labels.lesion')} />}
       </BronchusHeading>
-      {isBronchus && <RouteFact nodeId={nodeId} />}
+      {isBronchus(nodeId) && <RouteFact nodeId={nodeId} />}
       <LandmarkFact nodeId={nodeId} />
       {nodeId !== 'CARINA' && (
         <FactRow
           icon="navigate-outline"
           label={t('explore.card.steering')}
           text={
-            isBronchus ? describeSteering(t, hint, leverDirection) : t('explore.steering.cords')
+            isBronchus(nodeId)
+              ? describeSteering(t, hint, leverDirection)
+              : t('explore.steering.cords')
           }
           testID="card-steering"
         />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getNode } from '../../airway/tree';
+import { isSegment } from '../../airway/tree';
 import { THUMBNAILS } from '../../assets/thumbnails';
 import { radii, spacing } from '../../constants/theme';
 import { useSettings } from '../../store/StoreProvider';
@@ -38,7 +38,7 @@ export default function JumpRow({ nodeId, isSelected, onPress, style }) {
       />
       <View style={styles.names}>
         <AppText variant="captionBold">{getShortLabel(nodeId)}</AppText>
-        {getNode(nodeId).level === 'segmental' && (
+        {isSegment(nodeId) && (
           <AppText variant="micro" isSecondary>
             {getAnatomicalName(nodeId)}
           </AppText>

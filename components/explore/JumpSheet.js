@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SIDES } from '../../airway/tree';
 import { lobeColors, spacing } from '../../constants/theme';
-import { CENTRAL_NODE_IDS, getGroupNodes, LOBE_GROUPS, SIDES } from '../anatomy/bronchusGroups';
+import { CENTRAL_NODE_IDS, getGroupNodes, LOBE_GROUPS } from '../anatomy/bronchusGroups';
 import LegendLabel from '../diagram/LegendLabel';
 import Sheet from '../ui/Sheet';
 import useLayout from '../ui/useLayout';

@@ -22,7 +22,7 @@ export function describeSteering(t, hint, leverDirection) {
       }),
   ].filter(Boolean);
   if (steps.length === 0) return t('explore.steering.straight');
-  return t('explore.steering.sentence', { steps: steps.join(t('explore.steering.separator')) });
+  return t('explore.steering.sentence', { steps: steps.join(t('common.listSeparator')) });
 }
 
 /** Returns the one correction of `hint` to make next: rotation first, then angulation. */

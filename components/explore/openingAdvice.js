@@ -17,7 +17,7 @@ export function computeOpeningAdvice(scope, nodeId, wasAligned) {
 
   const { errorDeg, ...steering } = computeSteering(scope, center, nodeId);
   const { rotationSign, angulationSign } = getHintSigns(steering);
-  const isCentred = rotationSign === 0 && angulationSign === 0;
-  if (isCentred || (wasAligned && errorDeg < MAX_ALIGNED_ERROR_DEG)) return ALIGNED_ADVICE;
+  const isCentered = rotationSign === 0 && angulationSign === 0;
+  if (isCentered || (wasAligned && errorDeg < MAX_ALIGNED_ERROR_DEG)) return ALIGNED_ADVICE;
   return { ...steering, isAligned: false };
 }

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { getNode, isOnRoute } from '../../airway/tree';
+import { getNode, isBronchus, isOnRoute } from '../../airway/tree';
 import { getLesion } from '../../simulation/lesion';
 import { createScopeAt } from '../../simulation/scope';
 import { createTour } from '../../simulation/tour';
@@ -48,9 +48,12 @@ export default function useExploration({ params = {}, isPaused }) {
   const moveToViewpoint = useCallback(
     (targetNodeId, viewpointOwnerId = targetNodeId) => {
       const viewpoint = createJumpScope(viewpointOwnerId, { operatorPosition });
-      const isBronchus = getNode(targetNodeId).side !== 'C';
       setScope(viewpoint);
-      setTarget(isBronchus ? { nodeId: targetNodeId, viewpointNodeId: viewpoint.nodeId } : null);
+      setTarget(
+        isBronchus(targetNodeId)
+          ? { nodeId: targetNodeId, viewpointNodeId: viewpoint.nodeId }
+          : null,
+      );
     },
     [operatorPosition, setScope],
   );

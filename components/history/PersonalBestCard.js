@@ -21,7 +21,7 @@ function BestRunCard({ summary, onOpen }) {
       style={styles.card}
     >
       <IconTile icon="trophy" tone="warning" size={TILE_SIZE} />
-      <LabelBlock label={t('history.best.title')} description={date} />
+      <LabelBlock label={t('common.runMarks.personalBest')} description={date} />
       <AppText variant="title">{summary.total}</AppText>
       <Icon name="chevron-forward" size={18} color={lightColors.textSecondary} />
     </Card>
@@ -35,7 +35,7 @@ export default function PersonalBestCard({ summary, onOpen }) {
   return (
     <Card accessible style={styles.card}>
       <IconTile icon="trophy-outline" tone="neutral" size={TILE_SIZE} />
-      <LabelBlock label={t('history.best.title')} description={t('history.best.none')} />
+      <LabelBlock label={t('common.runMarks.personalBest')} description={t('history.best.none')} />
     </Card>
   );
 }

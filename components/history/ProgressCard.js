@@ -2,12 +2,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { METRICS } from '../run/runMetrics';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import IconTile from '../ui/IconTile';
 import SegmentedControl from '../ui/SegmentedControl';
 import ChartLegend from './ChartLegend';
-import { createPoints, listScoredRuns, MAX_POINT_COUNT, METRICS, selectCohort } from './trend';
+import { createPoints, listScoredRuns, MAX_POINT_COUNT, selectCohort } from './trend';
 import TrendChart from './TrendChart';
 import TrendHeadline from './TrendHeadline';
 

@@ -28,8 +28,8 @@ export default function RunCard({ summary, isPersonalBest = false, ...cardProps 
     date,
     summary.total !== null && t('history.row.score', { total: summary.total }),
     t(`history.status.${status}`),
-    summary.isGuided && t('history.status.guided'),
-    isPersonalBest && t('history.best.title'),
+    summary.isGuided && t('common.runMarks.guided'),
+    isPersonalBest && t('common.runMarks.personalBest'),
     details,
   ];
 
@@ -40,7 +40,7 @@ export default function RunCard({ summary, isPersonalBest = false, ...cardProps 
     </AppText>
   );
   const statusPill = <Pill label={t(`history.status.${status}`)} tone={STATUS_TONES[status]} />;
-  const guidedPill = summary.isGuided && <Pill label={t('history.status.guided')} tone="violet" />;
+  const guidedPill = summary.isGuided && <Pill label={t('common.runMarks.guided')} tone="violet" />;
 
   return (
     <Card

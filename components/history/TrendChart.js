@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 
 import { fonts, lightColors, spacing, typography } from '../../constants/theme';
+import { SECONDS_PER_MINUTE } from '../../utils/units';
 import useLayout from '../ui/useLayout';
 import useMeasuredSize from '../ui/useMeasuredSize';
 import RunMarker from './RunMarker';
@@ -14,7 +15,7 @@ const X_LABEL_GAP = 20;
 // `divisor` converts a value to the unit in which axis ticks are round.
 const AXES = {
   score: { divisor: 1, minimumRange: 100 },
-  time: { divisor: 60, minimumRange: 4 },
+  time: { divisor: SECONDS_PER_MINUTE, minimumRange: 4 },
   contacts: { divisor: 1, minimumRange: 4 },
 };
 

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { METRICS } from '../run/runMetrics';
 import AppText from '../ui/AppText';
 import Pill from '../ui/Pill';
-import { computeTrend, METRICS } from './trend';
+import { computeTrend } from './trend';
 
 function ChangePill({ metricName, trend, isComparable }) {
   const { t } = useTranslation();

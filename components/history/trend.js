@@ -1,25 +1,10 @@
 import { isCompleted, isUnguidedFullExam } from '../../store/historySelectors';
-import { formatDuration } from '../../utils/format';
+import { isImprovement } from '../run/runMetrics';
 
 export const MAX_POINT_COUNT = 30;
 
 const COMPARISON_WINDOW_SIZE = 5;
 const MIN_COHORT_SIZE = 2;
-
-/** `getValue` returns a whole number of the metric's unit: points, seconds or contacts. */
-export const METRICS = {
-  score: { getValue: (summary) => summary.total, formatValue: String, isHigherBetter: true },
-  time: {
-    getValue: (summary) => Math.floor(summary.elapsedMs / 1000),
-    formatValue: (seconds) => formatDuration(seconds * 1000),
-    isHigherBetter: false,
-  },
-  contacts: {
-    getValue: (summary) => summary.contactCount,
-    formatValue: String,
-    isHigherBetter: false,
-  },
-};
 
 /** Returns the completed runs oldest first, as `{ runNumber, summary }`. */
 export function listScoredRuns(summaries) {
@@ -51,8 +36,7 @@ export function computeTrend(runs, metric) {
   const startValue = Math.round(computeMean(runs.slice(0, windowSize), metric));
   const endValue = Math.round(computeMean(runs.slice(-windowSize), metric));
   const change = endValue - startValue;
-  const isImprovement = metric.isHigherBetter ? change > 0 : change < 0;
-  return { windowSize, startValue, endValue, change, isImprovement };
+  return { windowSize, startValue, endValue, change, isImprovement: isImprovement(metric, change) };
 }
 
 /** Returns at most MAX_POINT_COUNT points. With more `runs`, each is the mean of a group. */

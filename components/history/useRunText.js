@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { useStores } from '../../store/StoreProvider';
-import { formatDateTime, formatDuration } from '../../utils/format';
+import { formatDuration } from '../../utils/format';
+import useDateFormatter from '../run/useDateFormatter';
 
 /** Returns the date of `summary` and its difficulty, time and contacts, in the current language. */
 export default function useRunText(summary) {
-  const { t, i18n } = useTranslation();
-  const { clock } = useStores().dependencies;
+  const { t } = useTranslation();
+  const formatDate = useDateFormatter();
   return {
-    date: formatDateTime(summary.createdAt, i18n.language, clock.getEpochMs()),
+    date: formatDate(summary.createdAt),
     details: [
       t(`common.difficulty.${summary.difficulty}`),
       formatDuration(summary.elapsedMs),

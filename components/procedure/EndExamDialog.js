@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { countSegments, getNode, SEGMENT_TOTAL } from '../../airway/tree';
+import { countSegments, getNode, SEGMENT_TOTAL, SIDES } from '../../airway/tree';
 import { getMissedSegmentIds } from '../../simulation/run';
 import { useProcedure } from '../../store/StoreProvider';
 import useAnatomyNames from '../anatomy/useAnatomyNames';
 import Dialog from '../ui/Dialog';
 import InfoRow from '../ui/InfoRow';
-
-const SIDES = ['R', 'L'];
 
 export default function EndExamDialog({ onCancel }) {
   const { t } = useTranslation();
@@ -22,7 +20,7 @@ export default function EndExamDialog({ onCancel }) {
   const missedLines = SIDES.flatMap((side) => {
     const labels = missedIds.filter((id) => getNode(id).side === side).map(getShortLabel);
     if (labels.length === 0) return [];
-    const segments = labels.join(t('procedure.listSeparator'));
+    const segments = labels.join(t('common.listSeparator'));
     return t('procedure.endExam.unseenOnSide', { side: t(`anatomy.sides.${side}`), segments });
   });
   const getStatusProps = (isDone) =>

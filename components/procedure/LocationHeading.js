@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SEGMENT_TOTAL } from '../../airway/tree';
 import { spacing, typography } from '../../constants/theme';
 import { useProcedure } from '../../store/StoreProvider';
 import useAnatomyNames from '../anatomy/useAnatomyNames';
+import SegmentCountPill from '../readouts/SegmentCountPill';
 import { estimateTextWidth } from '../scope/textWidth';
 import useStatusStyle from '../scope/useStatusStyle';
 import AppText from '../ui/AppText';
@@ -36,7 +36,7 @@ export default function LocationHeading() {
   useAnnouncement(name, { isQueued: true });
   useAnnouncement(stateName, { isQueued: true });
 
-  const nameWidth = estimateTextWidth(name, typography[headingVariant].fontSize, 'bold');
+  const nameWidth = estimateTextWidth(name, typography[headingVariant].fontSize);
   const isNameTooWide =
     nameWidth > (isStacked ? width * STACKED_WRAP_CAPACITY : width - PILLS_WIDTH);
 
@@ -55,17 +55,7 @@ export default function LocationHeading() {
         {name}
       </AppText>
       <View style={[styles.row, isStacked && styles.wrapping]}>
-        <Pill
-          testID="visited-count"
-          accessible
-          accessibilityLabel={t('procedure.location.segments', {
-            visited: visitedCount,
-            total: SEGMENT_TOTAL,
-          })}
-          label={`${visitedCount}/${SEGMENT_TOTAL}`}
-          tone={visitedCount === SEGMENT_TOTAL ? 'success' : 'neutral'}
-          style={styles.pill}
-        />
+        <SegmentCountPill testID="visited-count" visitedCount={visitedCount} style={styles.pill} />
         <Pill
           testID="session-state"
           label={stateName}

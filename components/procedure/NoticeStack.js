@@ -23,13 +23,13 @@ function NoticeStack({ viewSize }) {
   );
   const caseBrief = useCaseBrief();
   const visibleNotices = isOversedated ? notices.slice(-1) : notices;
-  const isCrowded = notices.length > 1 && viewSize < MIN_VIEW_SIZE_FOR_TWO_DETAILS;
+  const isFirstDetailHidden = notices.length > 1 && viewSize < MIN_VIEW_SIZE_FOR_TWO_DETAILS;
 
   function translateNotice(key, { zone, zones, ...params } = {}) {
     return t(`procedure.notices.${key}`, {
       ...params,
       zone: zone && getZoneName(zone),
-      zones: zones?.map(getZoneName).join(t('procedure.listSeparator')),
+      zones: zones?.map(getZoneName).join(t('common.listSeparator')),
     });
   }
 
@@ -61,7 +61,9 @@ function NoticeStack({ viewSize }) {
           testID="notice"
           title={translateNotice(key, params)}
           detail={
-            hasDetail && !(isCrowded && index === 0) && translateNotice(`${key}Detail`, params)
+            hasDetail &&
+            !(isFirstDetailHidden && index === 0) &&
+            translateNotice(`${key}Detail`, params)
           }
           icon={icon}
           tone={tone}

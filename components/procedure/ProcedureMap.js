@@ -1,20 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useProcedure } from '../../store/StoreProvider';
-import AirwayDiagram from '../diagram/AirwayDiagram';
-import useScopeLayout from '../scope/useScopeLayout';
+import MiniMap from '../scope/MiniMap';
 import WaitButton from './WaitButton';
 
-function MiniMap() {
-  const { map } = useScopeLayout();
+function LiveMiniMap() {
   const labelsOn = useProcedure((state) => state.session.labelsOn);
   const nodeId = useProcedure((state) => state.readouts.nodeId);
   const visitedNodeIds = useProcedure((state) => state.visitedNodeIds);
   const confirmedNodeIds = useProcedure((state) => state.confirmedNodeIds);
   return (
-    <AirwayDiagram
-      width={map.width}
-      height={map.height}
+    <MiniMap
       colorBy="visited"
       visitedNodeIds={visitedNodeIds}
       currentNodeId={nodeId}
@@ -27,7 +23,7 @@ function MiniMap() {
 /** The mini-map. Wait takes its slot when offered, which is only while the scope cannot go on. */
 export default function ProcedureMap() {
   const canWait = useProcedure((state) => state.readouts.canWait);
-  return <View style={styles.slot}>{canWait ? <WaitButton /> : <MiniMap />}</View>;
+  return <View style={styles.slot}>{canWait ? <WaitButton /> : <LiveMiniMap />}</View>;
 }
 
 const styles = StyleSheet.create({

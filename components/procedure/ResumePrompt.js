@@ -46,7 +46,7 @@ export default function ResumePrompt() {
       <View style={styles.figures}>
         <StatCard label={t('procedure.readouts.time')} value={formatDuration(session.elapsedMs)} />
         <StatCard
-          label={t('procedure.resume.segments')}
+          label={t('results.figures.segments')}
           value={`${countSegments(session.visitedNodeIds)}/${SEGMENT_TOTAL}`}
         />
       </View>

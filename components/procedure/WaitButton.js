@@ -10,14 +10,14 @@ import Icon from '../ui/Icon';
 
 export default function WaitButton() {
   const { t } = useTranslation();
-  const skipWait = useProcedure((state) => state.skipWait);
+  const fastForwardCase = useProcedure((state) => state.fastForwardCase);
   const isHighlighted = useProcedure((state) => state.instruction?.control === 'wait');
   const label = t('procedure.tools.wait');
   return (
     <TapArea
       testID="wait-button"
       accessibilityLabel={label}
-      onPress={skipWait}
+      onPress={fastForwardCase}
       style={styles.button}
     >
       <Icon name="play-forward" size={22} color={tones.violet.onDark} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ROUTES } from '../../constants/routes';
+import { resetAboveRoot } from '../../utils/resetAboveRoot';
 
 /** Returns a function that resets the stack to [Title, Procedure], unless Procedure is open. */
 export default function useOpenProcedure() {
@@ -9,6 +10,6 @@ export default function useOpenProcedure() {
   return function openProcedure() {
     const { routes } = navigation.getState();
     if (routes.some(({ name }) => name === ROUTES.procedure)) return;
-    navigation.reset({ index: 1, routes: [routes[0], { name: ROUTES.procedure }] });
+    resetAboveRoot(navigation, [{ name: ROUTES.procedure }]);
   };
 }

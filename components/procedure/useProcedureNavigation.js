@@ -3,16 +3,14 @@ import { useEffect } from 'react';
 
 import { ROUTES } from '../../constants/routes';
 import { useProcedure, useSettings, useStores } from '../../store/StoreProvider';
+import { resetAboveRoot } from '../../utils/resetAboveRoot';
 
 /** After a withdrawal the thumb is still on Withdraw, where Results will put its buttons. */
 const REMOVAL_DELAY_MS = 1200;
 
 function leaveProcedure(navigation, session) {
-  const routes = [navigation.getState().routes[0]];
-  if (session.state === 'completed') {
-    routes.push({ name: ROUTES.results, params: { runId: session.id } });
-  }
-  navigation.reset({ index: routes.length - 1, routes });
+  const resultsRoute = { name: ROUTES.results, params: { runId: session.id } };
+  resetAboveRoot(navigation, session.state === 'completed' ? [resultsRoute] : []);
 }
 
 /**

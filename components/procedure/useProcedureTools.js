@@ -20,7 +20,7 @@ export default function useProcedureTools({ onEndExamPress }) {
   const canDose = useProcedure(({ readouts }) => readouts.canDose);
   const canBiopsy = useProcedure(({ readouts }) => readouts.canBiopsy);
 
-  const listSprayZones = (getName) => sprayZones.map(getName).join(t('procedure.listSeparator'));
+  const listSprayZones = (getName) => sprayZones.map(getName).join(t('common.listSeparator'));
   const createTool = (key, tone, options) => ({
     key,
     testID: `${key === 'endExam' ? 'end-exam' : key}-button`,

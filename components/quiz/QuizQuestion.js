@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getNode } from '../../airway/tree';
+import { isBronchus } from '../../airway/tree';
 import { getLocatedAnswer, QUESTION_COUNT } from '../../simulation/quizRound';
 import { useSettings } from '../../store/StoreProvider';
 import BronchusStatus from '../anatomy/BronchusStatus';
@@ -23,7 +23,7 @@ export default function QuizQuestion({ mode, round, onBack }) {
   const quizScope = useQuizScope({ mode, nodeId, isAnswered });
   const { channel, tipNodeId } = quizScope;
   const isSearching = mode === 'find' && !isAnswered;
-  const isInBronchus = getNode(tipNodeId).side !== 'C';
+  const isInBronchus = isBronchus(tipNodeId);
 
   const findTools = [
     createTool('confirm-location', 'location', {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_COUGH, SEVERE_COUGH } from '../../simulation/cough';
 import { SAFE_SPO2 } from '../../simulation/oxygenSaturation';
 import { MAX_SEDATION_GAUGE } from '../../simulation/sedation';
-import { formatDuration } from '../../utils/format';
+import { formatSeconds } from '../../utils/format';
 import useLayout from '../ui/useLayout';
 import ReadoutCell from './ReadoutCell';
 
@@ -36,7 +36,7 @@ export default function ReadoutBar({
       <ReadoutCell
         testID="elapsed-time"
         label={t('procedure.readouts.time')}
-        value={formatDuration(elapsedSeconds * 1000)}
+        value={formatSeconds(elapsedSeconds)}
         flex={1.15}
         size={size}
       />

@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SEGMENT_TOTAL } from '../../airway/tree';
 import { spacing } from '../../constants/theme';
 import useAnatomyNames from '../anatomy/useAnatomyNames';
+import SegmentCountPill from '../readouts/SegmentCountPill';
 import EventSummary from '../run/EventSummary';
 import AppText from '../ui/AppText';
-import Pill from '../ui/Pill';
 import useLayout from '../ui/useLayout';
 
 const EVENT_ROW_HEIGHT = 48;
@@ -18,7 +17,7 @@ export default function ReplayStatus({ store }) {
   const { getLabel } = useAnatomyNames();
   const { isTablet } = useLayout();
   const nodeId = useStore(store, (state) => state.nodeId);
-  const visited = useStore(store, (state) => state.visitedSegmentCount);
+  const visitedCount = useStore(store, (state) => state.visitedSegmentCount);
   const latestEvent = useStore(store, (state) => state.latestEvent);
 
   return (
@@ -32,11 +31,7 @@ export default function ReplayStatus({ store }) {
         >
           {getLabel(nodeId)}
         </AppText>
-        <Pill
-          accessible
-          accessibilityLabel={t('procedure.location.segments', { visited, total: SEGMENT_TOTAL })}
-          label={`${visited}/${SEGMENT_TOTAL}`}
-        />
+        <SegmentCountPill visitedCount={visitedCount} />
       </View>
       <View accessible testID="latest-event" style={[styles.row, styles.event]}>
         {latestEvent ? (

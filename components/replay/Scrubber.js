@@ -5,7 +5,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { MIN_TOUCH_TARGET } from '../../constants/theme';
-import { formatDuration } from '../../utils/format';
+import { formatDuration, formatSeconds } from '../../utils/format';
+import { toWholeSeconds } from '../../utils/units';
 import EventLegend from '../run/EventLegend';
 import { getTimeAtX } from '../run/EventMarks';
 import AppText from '../ui/AppText';
@@ -34,7 +35,7 @@ export default function Scrubber({ store, run, hasLegend }) {
   const { channel, durationMs, skip } = store.getState();
   const elapsedSeconds = useStore(store, (state) => state.elapsedSeconds);
   const gesture = useMemo(() => createScrubGesture(store, width), [store, width]);
-  const position = formatDuration(elapsedSeconds * 1000);
+  const position = formatSeconds(elapsedSeconds);
   const duration = formatDuration(durationMs);
 
   return (
@@ -44,7 +45,7 @@ export default function Scrubber({ store, run, hasLegend }) {
         accessibilityRole="adjustable"
         accessibilityLabel={t('results.replay.position')}
         aria-valuemin={0}
-        aria-valuemax={Math.floor(durationMs / 1000)}
+        aria-valuemax={toWholeSeconds(durationMs)}
         aria-valuenow={elapsedSeconds}
         aria-valuetext={t('results.replay.positionValue', { position, duration })}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { MIN_TOUCH_TARGET, radii, scopeColors, spacing } from '../../constants/theme';
+import { MS_PER_SECOND } from '../../utils/units';
 import AppText from '../ui/AppText';
 import IconButton from '../ui/IconButton';
 import Touchable from '../ui/Touchable';
@@ -38,7 +39,7 @@ export default function TransportControls({ store, height }) {
         label={t('results.replay.skipBackShort', { seconds: SKIP_BACK_SECONDS })}
         accessibilityLabel={t('results.replay.skipBack', { seconds: SKIP_BACK_SECONDS })}
         style={buttonStyle}
-        onPress={() => skip(-SKIP_BACK_SECONDS * 1000)}
+        onPress={() => skip(-SKIP_BACK_SECONDS * MS_PER_SECOND)}
       />
       <IconButton
         icon="play-skip-back"

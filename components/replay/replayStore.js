@@ -2,13 +2,14 @@ import { createStore } from 'zustand/vanilla';
 
 import { FORCEPS_BITE_MS } from '../../simulation/effects';
 import { openReplay } from '../../simulation/replay';
+import { PUBLISH_INTERVAL_MS } from '../../store/procedureDisplay';
 import { createScopeChannel } from '../../store/scopeChannel';
 import { clamp } from '../../utils/math';
+import { toWholeSeconds } from '../../utils/units';
 import { getTimelineEvents } from '../run/timelineEvents';
 import { countEventsUntil, summarizeEvents } from './replayMoment';
 
 const SPEEDS = [1, 2, 4, 8, 0.5];
-const PUBLISH_INTERVAL_MS = 125;
 /** How much of the approach to a requested moment is played before stopping on it. */
 const LEAD_IN_MS = 3000;
 /** A biopsy is shown with the forceps open on the lesion, just before they bite. */
@@ -43,7 +44,7 @@ export function createReplayStore({ run, replay, momentMs }) {
       ...vitals,
       eventCount,
       nodeId: scope.nodeId,
-      elapsedSeconds: Math.floor(positionMs / 1000),
+      elapsedSeconds: toWholeSeconds(positionMs),
       isAtEnd: positionMs === durationMs,
     };
   }

@@ -5,37 +5,20 @@ import { lightColors, spacing } from '../../constants/theme';
 import { isFullExam } from '../../simulation/run';
 import { findPreviousAttempt } from '../../store/historySelectors';
 import { useHistory } from '../../store/StoreProvider';
-import { formatDuration } from '../../utils/format';
+import { METRICS, isImprovement } from '../run/runMetrics';
 import AppText from '../ui/AppText';
 import Pill from '../ui/Pill';
 
 const SIGN_SYMBOLS = { '-1': '−', 0: '±', 1: '+' };
-
-/** `betterSign` is the sign of a change that is an improvement. */
-const MEASURES = [
-  { key: 'total', betterSign: 1, getValue: ({ total }) => total, format: String },
-  {
-    key: 'elapsedSeconds',
-    betterSign: -1,
-    getValue: ({ elapsedMs }) => Math.floor(elapsedMs / 1000),
-    format: (seconds) => formatDuration(seconds * 1000),
-  },
-  {
-    key: 'contactCount',
-    betterSign: -1,
-    getValue: ({ contactCount }) => contactCount,
-    format: String,
-  },
-];
 
 function getTitleKey(previous) {
   if (!previous.isFullExam) return 'results.comparison.titleIncomplete';
   return previous.isGuided ? 'results.comparison.titleGuided' : 'results.comparison.title';
 }
 
-function getChangeTone(sign, betterSign) {
-  if (sign === 0) return 'neutral';
-  return sign === betterSign ? 'success' : 'warning';
+function getChangeTone(metric, difference) {
+  if (difference === 0) return 'neutral';
+  return isImprovement(metric, difference) ? 'success' : 'warning';
 }
 
 /** The change from the previous completed attempt at the same case, if there is one. */
@@ -54,14 +37,14 @@ export default function AttemptComparison({ run }) {
         {t(getTitleKey(previous))}
       </AppText>
       <View style={styles.changes}>
-        {MEASURES.map(({ key, betterSign, getValue, format }) => {
-          const difference = getValue(current) - getValue(previous);
-          const sign = Math.sign(difference);
-          const change = `${SIGN_SYMBOLS[sign]}${format(Math.abs(difference))}`;
+        {Object.entries(METRICS).map(([key, metric]) => {
+          const difference = metric.getValue(current) - metric.getValue(previous);
+          const change =
+            SIGN_SYMBOLS[Math.sign(difference)] + metric.formatValue(Math.abs(difference));
           return (
             <Pill
               key={key}
-              tone={isComparable ? getChangeTone(sign, betterSign) : 'neutral'}
+              tone={isComparable ? getChangeTone(metric, difference) : 'neutral'}
               label={t(`results.comparison.${key}`, { change })}
             />
           );

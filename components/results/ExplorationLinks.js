@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getNode } from '../../airway/tree';
+import { getNode, SIDES } from '../../airway/tree';
 import { ROUTES } from '../../constants/routes';
 import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import { getMissedSegmentIds } from '../../simulation/run';
 import useAnatomyNames from '../anatomy/useAnatomyNames';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
-
-const SIDES = ['R', 'L'];
 
 function SegmentLinks({ side, nodeIds }) {
   const { t } = useTranslation();

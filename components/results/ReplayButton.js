@@ -10,7 +10,7 @@ export default function ReplayButton({ runId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isCompact } = useLayout();
-  const label = t('results.actions.replay');
+  const label = t('results.replay.title');
   const buttonProps = {
     icon: 'play',
     testID: 'replay-button',

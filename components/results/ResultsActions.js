@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ROUTES } from '../../constants/routes';
 import { spacing } from '../../constants/theme';
 import { useProcedure } from '../../store/StoreProvider';
+import { resetAboveRoot } from '../../utils/resetAboveRoot';
 import useOpenProcedure from '../procedure/useOpenProcedure';
 import Button from '../ui/Button';
 import useLayout from '../ui/useLayout';
@@ -33,7 +34,7 @@ export default function ResultsActions({ run, isReadOnly }) {
   }
 
   function openAboveTitle(name) {
-    navigation.reset({ index: 1, routes: [navigation.getState().routes[0], { name }] });
+    resetAboveRoot(navigation, [{ name }]);
   }
 
   return (
@@ -55,7 +56,7 @@ export default function ResultsActions({ run, isReadOnly }) {
           />
           <Button
             variant="secondary"
-            label={t('results.actions.history')}
+            label={t('history.title')}
             testID="history-button"
             onPress={() => openAboveTitle(ROUTES.history)}
             {...sizeProps}

@@ -29,13 +29,13 @@ export default function RunMarks({ run }) {
   return (
     <View style={styles.row}>
       {isFull ? (
-        <Pill tone="success" icon="checkmark" label={t('results.marks.fullExam')} />
+        <Pill tone="success" icon="checkmark" label={t('common.runMarks.full')} />
       ) : (
-        <Pill tone="warning" icon="alert-circle" label={t('results.marks.incomplete')} />
+        <Pill tone="warning" icon="alert-circle" label={t('common.runMarks.incomplete')} />
       )}
-      {run.isGuided && <Pill tone="info" icon="compass" label={t('results.marks.guided')} />}
+      {run.isGuided && <Pill tone="info" icon="compass" label={t('common.runMarks.guided')} />}
       {isPersonalBest && (
-        <Pill tone="violet" icon="trophy" label={t('results.marks.personalBest')} />
+        <Pill tone="violet" icon="trophy" label={t('common.runMarks.personalBest')} />
       )}
       {isFull && personalBest && !isPersonalBest && (
         <Pill label={t('results.marks.bestToBeat', { total: personalBest.total })} />

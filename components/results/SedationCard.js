@@ -11,15 +11,15 @@ import TitledCard from './TitledCard';
 function describeInsertion(insertion, t) {
   if (!insertion) return { value: t('results.sedation.notInserted') };
   return insertion.isSedated
-    ? { value: t('results.sedation.wasSedated'), tone: 'success' }
-    : { value: t('results.sedation.wasNotSedated'), tone: 'danger' };
+    ? { value: t('procedure.states.sedated'), tone: 'success' }
+    : { value: t('procedure.states.pre_sedation'), tone: 'danger' };
 }
 
 function describeSedationEvents(events, t) {
   const listTimes = (type) =>
     filterEvents(events, type)
       .map(({ tMs }) => formatDuration(tMs))
-      .join(t('results.listSeparator'));
+      .join(t('common.listSeparator'));
   const oversedationTimes = listTimes('oversedation');
   return [
     { key: 'doses', value: listTimes('dose') || t('results.sedation.none') },

@@ -22,7 +22,7 @@ function TimelineRow({ runId, event, isWasted }) {
 
   return (
     <Touchable
-      accessibilityLabel={labelParts.join(t('results.listSeparator'))}
+      accessibilityLabel={labelParts.join(t('common.listSeparator'))}
       accessibilityHint={t('results.timeline.rowHint')}
       testID="timeline-row"
       style={styles.row}

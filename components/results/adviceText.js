@@ -32,7 +32,7 @@ const APPEARANCES = {
 /** Adds the display form of each id and duration in a finding's `params`. */
 function translateParams(params, t, names) {
   const { nodeId, nodeIds, zones, side, elapsedMs } = params;
-  const separator = t('results.listSeparator');
+  const separator = t('common.listSeparator');
   const getZoneName =
     zones?.length > MAX_FULL_ZONE_NAMES ? names.getShortZoneName : names.getZoneName;
   return {

@@ -18,7 +18,7 @@ const DESCRIBERS = {
     toolIcon: 'spray',
     tone: MARKED_EVENT_TONES.spray,
     title: t('results.events.spray', { ml }),
-    detail: zones.map(names.getZoneName).join(t('results.listSeparator')),
+    detail: zones.map(names.getZoneName).join(t('common.listSeparator')),
   }),
   dose: ({ mg }, t) => ({
     toolIcon: 'midazolam',

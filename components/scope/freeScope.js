@@ -20,16 +20,11 @@ export function createFreeScope(initialScope, initialLesion) {
     channel.publish({ scope, timeMs, lesion, effects });
   }
 
-  function discardInput() {
-    channel.release();
-    channel.takeInput();
-  }
-
   function setScope(nextScope) {
     scope = nextScope;
     playback = null;
     effectState = createEffectState();
-    discardInput();
+    channel.clearInput();
     publishSnapshot();
   }
 
@@ -46,7 +41,6 @@ export function createFreeScope(initialScope, initialLesion) {
   publishSnapshot();
   return {
     channel,
-    discardInput,
     setScope,
     getScope: () => scope,
     isTouring: () => playback !== null,

@@ -30,7 +30,7 @@ export default function useFreeScope({
   useEffect(() => freeScope.setLesion(lesion), [freeScope, lesion]);
 
   // A drag that continued during a pause must not apply when the pause ends.
-  useEffect(() => freeScope.discardInput(), [freeScope, isPaused]);
+  useEffect(() => freeScope.channel.clearInput(), [freeScope, isPaused]);
 
   useFrameLoop((deltaMs) => {
     const outcome = freeScope.step(deltaMs);

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { PICTURES } from '../../assets/thumbnails';
 import { spacing } from '../../constants/theme';
+import { DIFFICULTIES } from '../../simulation/caseSpec';
 import OptionCard from '../ui/OptionCard';
 import Section from '../ui/Section';
 import useLayout from '../ui/useLayout';
 
-const DIFFICULTIES = ['basic', 'standard'];
 const PHONE_IMAGE_SIZE = 72;
 const COMPACT_IMAGE_SIZE = 52;
 const TABLET_IMAGE_HEIGHT_FRACTIONS = { portrait: 0.24, landscape: 0.18 };

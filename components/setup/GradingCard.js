@@ -10,10 +10,10 @@ import Section from '../ui/Section';
 import useLayout from '../ui/useLayout';
 
 const CRITERIA = [
-  { labelKey: 'shell.setup.time', points: `${MAX_SCORES.timeScore}` },
-  { labelKey: 'shell.setup.contacts', points: `${MAX_SCORES.contactScore}` },
-  { labelKey: 'shell.setup.anaesthesia', points: `${MAX_SCORES.anaesthesiaScore}` },
-  { labelKey: 'shell.setup.biopsy', points: `+${MAX_SCORES.biopsyBonus}` },
+  { labelKey: 'results.score.time', points: `${MAX_SCORES.timeScore}` },
+  { labelKey: 'results.score.contacts', points: `${MAX_SCORES.contactScore}` },
+  { labelKey: 'results.score.anaesthesia', points: `${MAX_SCORES.anaesthesiaScore}` },
+  { labelKey: 'results.score.biopsy', points: `+${MAX_SCORES.biopsyBonus}` },
 ];
 
 export default function GradingCard() {

@@ -16,7 +16,7 @@ export default function LanguageToggle() {
   }));
   return (
     <SegmentedControl
-      accessibilityLabel={t('shell.title.language')}
+      accessibilityLabel={t('settings.language.label')}
       options={options}
       value={language}
       onChange={setLanguage}

@@ -19,7 +19,7 @@ export default function TitleHero() {
   const { isCompact, isShort, isTablet } = useLayout();
   const [area, handleAreaLayout] = useMeasuredSize();
   const isDense = isCompact || isShort;
-  const roomyVariant = isTablet ? 'displayLarge' : 'display';
+  const regularVariant = isTablet ? 'displayLarge' : 'display';
 
   return (
     <View style={[styles.hero, isDense && styles.denseHero]}>
@@ -32,7 +32,7 @@ export default function TitleHero() {
       <View>
         <AppText
           accessibilityRole="header"
-          variant={isDense ? 'displaySmall' : roomyVariant}
+          variant={isDense ? 'displaySmall' : regularVariant}
           align="center"
           maxFontSizeMultiplier={1}
         >

@@ -9,6 +9,6 @@ export default function useHistoryCaption() {
   const runCount = useHistory((state) => state.summaries.length);
   const best = useHistory((state) => selectPersonalBest(state)?.total ?? null);
   if (runCount === 0) return null;
-  const runs = t('shell.title.runCount', { count: runCount });
+  const runs = t('history.runCount', { count: runCount });
   return best === null ? runs : t('shell.title.runCountWithBest', { runs, best });
 }

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import { lightColors, scopeColors, tones } from '../../constants/theme';
+import { schemeColors, tones } from '../../constants/theme';
 
 const DARK_TINT_ALPHA_HEX = '29';
 
@@ -16,7 +16,7 @@ export function useScheme() {
 }
 
 export function useColors() {
-  return useScheme() === 'scope' ? scopeColors : lightColors;
+  return schemeColors[useScheme()];
 }
 
 /** Returns the `solid`, `icon`, `text` and `tint` colours of `tone` in the current scheme. */

@@ -1,21 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-import { TABLET_BREAKPOINT } from '../../constants/theme';
+import { classifyWindow } from './classifyWindow';
 
-const COMPACT_BREAKPOINT = 700;
-
-/** Classifies the window. `isTablet` and `isCompact` do not change when the device rotates. */
+/** Returns the window's size in points and the flags of `classifyWindow`. */
 export default function useLayout() {
   const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
-  const isTablet = Math.min(width, height) >= TABLET_BREAKPOINT;
-  return {
-    width,
-    height,
-    isLandscape,
-    isTablet,
-    isCompact: Math.max(width, height) < COMPACT_BREAKPOINT,
-    isWide: isLandscape || isTablet,
-    isShort: isLandscape && height < COMPACT_BREAKPOINT,
-  };
+  return { width, height, ...classifyWindow(width, height) };
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { hasNode, ZONES } from '../../airway/tree';
+import { DIFFICULTIES } from '../../simulation/caseSpec';
 
 export const NUMBER = v.number();
 export const BOOLEAN = v.boolean();
@@ -12,4 +13,4 @@ export const TIMESTAMP = v.pipe(
 );
 export const NODE_ID = v.pipe(v.string(), v.check(hasNode));
 export const ZONE = v.picklist(ZONES);
-export const DIFFICULTY = v.picklist(['basic', 'standard']);
+export const DIFFICULTY = v.picklist(DIFFICULTIES);

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
+import { FINAL_STATES } from '../../simulation/sessionState';
 import { createRecordSchema } from '../records';
 import { EVENT } from './events';
 import { BOOLEAN, COUNT, DIFFICULTY, DURATION_MS, NODE_ID, NUMBER, TIMESTAMP } from './fields';
 import { OPERATOR_POSITIONS } from './settings';
 
-const FINAL_STATE = v.picklist(['completed', 'abandoned']);
 const SAMPLES = v.array(NUMBER);
 
 /** The fields that a run shares with the session that it came from. */
@@ -55,7 +55,7 @@ const SUMMARY = v.object({
   createdAt: TIMESTAMP,
   difficulty: DIFFICULTY,
   seed: NUMBER,
-  state: FINAL_STATE,
+  state: v.picklist(FINAL_STATES),
   total: v.nullable(NUMBER),
   elapsedMs: NUMBER,
   contactCount: NUMBER,

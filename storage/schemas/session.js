@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
+import { RUNNING_STATES } from '../../simulation/sessionState';
 import { createRecordSchema } from '../records';
 import { BOOLEAN, NODE_ID, NUMBER, ZONE } from './fields';
 import { TRACK_FIELDS } from './replay';
 import { SHARED_FIELDS } from './run';
 
-const RUNNING_STATES = ['pre_sedation', 'sedated', 'inserted', 'lesion_found', 'biopsied'];
 const VECTOR = v.pipe(v.array(NUMBER), v.length(3));
 const QUATERNION = v.pipe(v.array(NUMBER), v.length(4));
 

@@ -1,6 +1,6 @@
+import { MAX_ANGULATION_DEG } from '../../../simulation/scope';
 import { clamp, toDegrees, wrapDegrees } from '../../../utils/math';
 
-export const PAD_RANGE_DEG = 180;
 /** Finger travel from the detent to full angulation at sensitivity 1. */
 const PAD_TRAVEL_PT = 120;
 /** Finger travel on each side of neutral that leaves the tip straight. */
@@ -17,14 +17,14 @@ const MIN_HINT_DEG = 6;
 /** Maps a knob position in [-1, 1] to an angulation on a quadratic curve, finest at neutral. */
 function computeAngulation(position) {
   const gain = PAD_NEUTRAL_GAIN + (1 - PAD_NEUTRAL_GAIN) * Math.abs(position);
-  return PAD_RANGE_DEG * position * gain;
+  return MAX_ANGULATION_DEG * position * gain;
 }
 
 /** Returns the knob position in [-1, 1] for `angulationDeg`. */
 export function computePadPosition(angulationDeg) {
   'worklet';
   const curvature = 1 - PAD_NEUTRAL_GAIN;
-  const fraction = Math.min(Math.abs(angulationDeg) / PAD_RANGE_DEG, 1);
+  const fraction = Math.min(Math.abs(angulationDeg) / MAX_ANGULATION_DEG, 1);
   const root = Math.sqrt(PAD_NEUTRAL_GAIN ** 2 + 4 * curvature * fraction);
   return (Math.sign(angulationDeg) * (root - PAD_NEUTRAL_GAIN)) / (2 * curvature);
 }

@@ -1,10 +1,10 @@
-import { spacing, TABLET_BREAKPOINT } from '../../../constants/theme';
+import { spacing } from '../../../constants/theme';
+import { classifyWindow } from '../../ui/classifyWindow';
 import { layOutLandscapePhone, layOutLandscapeTablet } from './landscapeLayouts';
 import { layOutPanel } from './panelLayout';
 import { layOutPhone, layOutShortPhone, layOutTablet } from './portraitLayouts';
 import { insetRectangle } from './rectangles';
 
-const COMPACT_BREAKPOINT = 700;
 const MARGINS = { compact: spacing.xs, phone: spacing.sm, tablet: spacing.lg };
 
 function chooseLayout(area, { isLandscape, isTablet }, hasTools) {
@@ -17,16 +17,12 @@ function chooseLayout(area, { isLandscape, isTablet }, hasTools) {
 
 /**
  * Lays out a scope screen in a window of `width` by `height` points with safe-area `insets`.
- * Returns `isLandscape`, `isTablet`, `isCompact` and the rectangles `header`, `view`, `status`,
+ * Returns the flags of `classifyWindow` and the rectangles `header`, `view`, `status`,
  * `map`, `pad`, `ring`, `advance`, `withdraw` and `rail` (null without tools). With `hasPanel`,
  * `panel` is the area that replaces everything but the header and the view.
  */
 export function computeScopeLayout({ width, height, insets, hasTools, hasPanel = false }) {
-  const traits = {
-    isLandscape: width > height,
-    isTablet: Math.min(width, height) >= TABLET_BREAKPOINT,
-    isCompact: Math.max(width, height) < COMPACT_BREAKPOINT,
-  };
+  const traits = classifyWindow(width, height);
   const phoneMargin = traits.isCompact ? MARGINS.compact : MARGINS.phone;
   const margin = traits.isTablet ? MARGINS.tablet : phoneMargin;
   // A notch or home indicator inset already separates the content from the edge.

@@ -10,8 +10,8 @@ const MIN_HEIGHT_PER_TOOL_FOR_WIDE_GAP = 58;
  * more of the spare height, so that a changing caption never moves a button.
  */
 export function computeToolFrames(rail, tools) {
-  const isRoomy = rail.height / tools.length >= MIN_HEIGHT_PER_TOOL_FOR_WIDE_GAP;
-  const gap = isRoomy ? spacing.sm : spacing.xs;
+  const hasWideGap = rail.height / tools.length >= MIN_HEIGHT_PER_TOOL_FOR_WIDE_GAP;
+  const gap = hasWideGap ? spacing.sm : spacing.xs;
   const gapsHeight = gap * (tools.length - 1);
   const height = Math.min(rail.height, tools.length * MAX_TOOL_HEIGHT + gapsHeight);
   const spareHeight = height - gapsHeight - tools.length * MIN_TOUCH_TARGET;

@@ -3,9 +3,9 @@ import {
   createPoints,
   listScoredRuns,
   MAX_POINT_COUNT,
-  METRICS,
   selectCohort,
 } from '../../../components/history/trend';
+import { METRICS } from '../../../components/run/runMetrics';
 
 const FULL_EXAM = { state: 'completed', total: 50, isFullExam: true, isGuided: false };
 
