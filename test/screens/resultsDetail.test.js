@@ -97,7 +97,7 @@ describe('the timeline', () => {
     ['spray', 5, /Lidocaine 1 ml/],
     ['dose', 5, /Midazolam 1 mg IV/],
     ['contact', 2, /Wall contactTrachea/],
-    ['biopsy', 2, /Biopsy (hit|missed: aim was off)/],
+    ['biopsy', 2, /Biopsy (taken|missed: aim was off)/],
   ])('lists each %s', async (type, expectedCount, expectedText) => {
     await renderStoredResults([carelessExam]);
     await pressFilter(type);
