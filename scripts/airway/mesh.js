@@ -20,7 +20,7 @@ import { createWholeField } from './wholeField';
 
 const CELL_SIZE_MM = 0.34;
 const TRIANGLE_COUNT = 92000;
-const NORMAL_WEIGHT = 0.2;
+const NORMAL_WEIGHT = 0.8;
 const MAX_VERTEX_COUNT = 2 ** 16 - 1;
 
 const PACKERS = {
@@ -52,10 +52,10 @@ function encodeAttribute(name, vertices) {
   );
 }
 
-/** Normals count for less in the subsegments, so that fewer triangles are spent there. */
+/** Normals count for less on walls that are seen from afar or dimly, which saves triangles there. */
 function getDetailWeight(tube) {
-  if (!tube.subsegment) return 1;
-  return tube === tube.subsegment ? 0.4 : 0.05;
+  if (tube.subsegment) return tube === tube.subsegment ? 0.45 : 0.08;
+  return tube.node.id === 'TRACHEA' ? 0.3 : 1.3;
 }
 
 async function simplifySurface(field, { positions, indices }) {
@@ -77,7 +77,6 @@ async function simplifySurface(field, { positions, indices }) {
     null,
     3 * TRIANGLE_COUNT,
     1,
-    ['RegularizeLight'],
   );
   return simplified;
 }

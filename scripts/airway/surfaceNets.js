@@ -4,7 +4,7 @@ import { computeGradient } from '../../airway/lumen';
 import { clamp } from '../../utils/math';
 import { getGridKey } from './wholeField';
 
-const PROJECTION_STEP_COUNT = 2;
+const PROJECTION_STEP_COUNT = 4;
 
 const offsetIndex = (index, axis, step) =>
   index.map((value, other) => (other === axis ? value + step : value));
