@@ -39,12 +39,12 @@ void main() {
   float coil = step(vPosition.w, COIL_START_MM);
   float phase = TURN * vPosition.w / COIL_PITCH_MM;
   vec3 normal = normalize(normalize(vNormal) * (gl_FrontFacing ? 1.0 : -1.0) + 0.9 * coil * sin(phase) * vAxis);
-  Light light = getLight(vPosition.xyz);
-  float facing = max(dot(normal, light.direction), 0.0);
-  float bands = 0.5 + 0.5 * sin(9.0 * dot(reflect(light.direction, normal), vAxis));
+  vec4 lightRay = getLightRay(vPosition.xyz);
+  float facing = max(dot(normal, lightRay.xyz), 0.0);
+  float bands = 0.5 + 0.5 * sin(9.0 * dot(reflect(lightRay.xyz, normal), vAxis));
   vec3 color = STEEL_COLOR * facing * (0.35 + facing) + MIRRORED_MUCOSA * (1.0 - facing) * (0.15 + 0.6 * bands);
-  color *= 1.0 - 0.75 * coil * smoothstep(0.3, -1.0, cos(phase));
+  color *= 1.0 - 0.75 * coil * fadeOut(-1.0, 0.3, cos(phase));
   color += HIGHLIGHT_COLOR * 1.7 * pow(facing, 70.0);
-  fragmentColor = encodeColor(color * min(light.color, 1.3));
+  fragmentColor = encodeColor(color * min(getLightColor(lightRay), 1.3));
 }
 `;

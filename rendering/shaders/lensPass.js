@@ -94,9 +94,9 @@ vec3 getBubbles() {
     float presence = smoothstep(0.0, 0.2, amount - order);
     vec2 offset = (vImage - center) / (0.06 + 0.2 * variation * variation);
     float radius = length(offset);
-    float inside = presence * smoothstep(1.05, 0.9, radius);
+    float inside = presence * fadeOut(0.9, 1.05, radius);
     float rim = smoothstep(0.6, 0.98, radius) * (0.04 + 0.1 * dot(offset, vec2(-0.6, 0.8)));
-    float glint = 0.42 * smoothstep(0.2, 0.03, distance(offset, vec2(-0.34, 0.42)));
+    float glint = 0.42 * fadeOut(0.03, 0.2, distance(offset, vec2(-0.34, 0.42)));
     sum += inside * vec3(offset * 0.07 * radius, rim + glint);
   }
   return sum;

@@ -45,7 +45,7 @@ vec3 getSurfacePoint(vec3 direction) {
   // Near the wall the mass spreads into a skirt, so that it grows from the mucosa.
   float height = dot(point - lesionBase.xyz, lesionNormal) / spheres[0].w;
   vec3 outward = direction - lesionNormal * dot(direction, lesionNormal);
-  float skirt = 1.0 - smoothstep(-0.35, 0.75, height);
+  float skirt = fadeOut(-0.35, 0.75, height);
   return point + outward * SKIRT_WIDTH * spheres[0].w * skirt * skirt;
 }
 
@@ -76,16 +76,17 @@ in vec3 vPosition;
 in vec4 vNormal;
 out vec4 fragmentColor;
 
+const vec2 DETAIL_TILES_MM = vec2(11.0, 5.0);
+
 void main() {
   vec3 normal = normalize(vNormal.xyz);
-  Projection projection = project(vPosition, normal);
-  vec4 coarse = sampleDetail(projection, 11.0);
-  vec4 fine = sampleDetail(projection, 5.0);
+  vec4 coarse, fine;
+  sampleDetail(vPosition, normal, DETAIL_TILES_MM, coarse, fine);
 
   vec3 offset = vPosition - lesionBase.xyz - lesionNormal * lesionAirway.w;
   vec3 inward = lesionAirway.xyz * dot(offset, lesionAirway.xyz) - offset;
   float height = (lesionAirway.w - length(inward)) / lesionBase.w;
-  float base = 1.0 - smoothstep(0.05, 0.45, height + 0.5 * (coarse.g - 0.5));
+  float base = fadeOut(0.05, 0.45, height + 0.5 * (coarse.g - 0.5));
   float spots = smoothstep(0.48, 0.62, 0.6 * fine.g + 0.4 * coarse.b);
   vec3 albedo = lesionColor * (0.72 + 0.56 * coarse.g);
   albedo = mix(albedo, INFLAMED_COLOR, clamp(mottling * (spots + 0.5 * vNormal.w) + 0.9 * base, 0.0, 0.92));
@@ -96,9 +97,10 @@ void main() {
 
   vec3 unevenness = vec3(coarse.ba, fine.b) - 0.5;
   normal = normalize(mix(normal, normalize(inward), 0.5 * base) + 0.3 * unevenness);
-  Light light = getLight(vPosition);
+  vec4 lightRay = getLightRay(vPosition);
   vec3 filmNormal = normalize(normal + 0.7 * unevenness + 0.6 * (fine.abg - 0.5));
-  fragmentColor = encodeColor(shadeTissue(albedo, normal, light) + shadeFilm(filmNormal, 0.55, light));
+  vec3 reflectance = shadeTissue(albedo, normal, lightRay.xyz) + shadeFilm(filmNormal, 0.55, lightRay.xyz);
+  fragmentColor = encodeColor(reflectance * getLightColor(lightRay));
   fragmentColor.a = smoothstep(0.0, 0.16, height + 0.12 * (fine.g - 0.5));
 }
 `;

@@ -15,35 +15,30 @@ const vec3 VESSEL_COLOR = vec3(0.50, 0.045, 0.045);
 const vec3 INFLAMED_COLOR = vec3(0.68, 0.115, 0.095);
 const vec3 BLOOD_COLOR = vec3(0.30, 0.006, 0.008);
 
-// The surface projected on the two coordinate planes that it faces most.
-struct Projection {
-  vec4 coordinates;
-  float secondWeight;
-  float pixelLevel; // log2 of the pixel's footprint in millimetres
-};
+// pixelLevel is log2 of the pixel's footprint in millimetres.
+vec4 samplePlanes(vec4 planePointsMm, float secondWeight, float pixelLevel, float tileMm) {
+  vec4 coordinates = planePointsMm / tileMm;
+  float level = pixelLevel + log2(DETAIL_SIZE_PX / tileMm) + DETAIL_LEVEL_BIAS;
+  return mix(
+    textureLod(detailMap, coordinates.xy, level),
+    textureLod(detailMap, coordinates.zw, level),
+    secondWeight);
+}
 
-Projection project(vec3 position, vec3 normal) {
+// Samples two tile sizes on the two coordinate planes that the surface faces most.
+// r: vessels, g: blotches, ba: slopes of the wet film.
+void sampleDetail(vec3 position, vec3 normal, vec2 tilesMm, out vec4 coarse, out vec4 fine) {
   vec3 facing = abs(normal);
   // The third plane has no weight, so the choice of planes changes without a seam.
   vec3 weights = facing - min(facing.x, min(facing.y, facing.z));
   vec3 first = weights.x > 0.0 ? vec3(position.yz, weights.x) : vec3(position.zx, weights.y);
   vec3 second = weights.z > 0.0 ? vec3(position.xy, weights.z) : vec3(position.zx, weights.y);
   vec2 sharpened = vec2(first.z, second.z) * vec2(first.z, second.z) + 1e-6;
+  float secondWeight = smoothstep(0.1, 0.9, sharpened.y / (sharpened.x + sharpened.y));
   vec3 footprint = fwidth(position);
-  return Projection(
-    vec4(first.xy, second.xy),
-    smoothstep(0.1, 0.9, sharpened.y / (sharpened.x + sharpened.y)),
-    0.5 * log2(dot(footprint, footprint) + 1e-9));
-}
-
-// r: vessels, g: blotches, ba: slopes of the wet film.
-vec4 sampleDetail(Projection projection, float tileMm) {
-  vec4 coordinates = projection.coordinates / tileMm;
-  float level = projection.pixelLevel + log2(DETAIL_SIZE_PX / tileMm) + DETAIL_LEVEL_BIAS;
-  return mix(
-    textureLod(detailMap, coordinates.xy, level),
-    textureLod(detailMap, coordinates.zw, level),
-    projection.secondWeight);
+  float pixelLevel = 0.5 * log2(dot(footprint, footprint) + 1e-9);
+  coarse = samplePlanes(vec4(first.xy, second.xy), secondWeight, pixelLevel, tilesMm.x);
+  fine = samplePlanes(vec4(first.xy, second.xy), secondWeight, pixelLevel, tilesMm.y);
 }
 
 float getBloodCover(vec3 position, float blotch) {

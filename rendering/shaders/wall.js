@@ -47,7 +47,7 @@ void main() {
 
   // The membrane moves most. Spurs and the wall under a lesion keep still.
   float membrane = packedWall.z * smoothstep(0.45, 1.0, packedWall.y) * (1.0 - packedLarynx.x);
-  float compliance = (0.07 + 0.24 * membrane) * (1.0 - smoothstep(0.2, 0.7, packedNormal.w));
+  float compliance = (0.07 + 0.24 * membrane) * fadeOut(0.2, 0.7, packedNormal.w);
   compliance *= smoothstep(lesionBase.w, lesionBase.w + 3.0, distance(position, lesionBase.xyz));
   vec3 motion = packedNormal.xyz * radiusMm * compliance * narrowing
               + larynxRight * packedLarynx.w * ADDUCTION_RANGE_MM * cordClosure;
@@ -74,8 +74,7 @@ in vec4 vWall;
 in vec3 vLarynx;
 out vec4 fragmentColor;
 
-const float COARSE_TILE_MM = 27.0;
-const float FINE_TILE_MM = 9.5;
+const vec2 DETAIL_TILES_MM = vec2(27.0, 9.5);
 const float RINGS_PER_TILE = 8.0;
 
 const vec3 MUCOSA_RED = vec3(0.72, 0.195, 0.15);
@@ -86,19 +85,16 @@ const vec3 LARYNX_COLOR = vec3(0.80, 0.235, 0.195);
 const vec3 EPIGLOTTIS_COLOR = vec3(0.86, 0.40, 0.27);
 const vec3 CORD_COLOR = vec3(1.5, 1.2, 1.06);
 
-// Height (0 to 1), slope and strength of the cartilage rings (x) and longitudinal folds (y).
-struct Relief {
-  vec2 height;
-  vec2 slope;
-  vec2 strength;
-};
-
-Relief getRelief(float blotch, float spur) {
-  float bearingLength = length(vWall.xy);
+// The relief is in pairs: the cartilage rings, then the longitudinal folds.
+// xy: their heights (0 to 1), zw: their slopes.
+vec4 sampleRelief(float blotch) {
   float angle = atan(vWall.x, vWall.y + 1e-5);
   vec2 coordinate = vec2(angle / TURN, vPosition.w / RINGS_PER_TILE) + (blotch - 0.5) * vec2(0.012, 0.02);
   vec4 texel = textureLod(reliefMap, coordinate, 0.0);
+  return vec4(texel.rb, texel.ga - 0.5);
+}
 
+vec2 getReliefStrength(float blotch, float spur) {
   float largeAirway = smoothstep(1.5, 7.5, vAxis.w);
   float posterior = smoothstep(0.55, 0.80, vWall.y + 0.25 * (blotch - 0.5));
   float membrane = vWall.z * posterior;
@@ -107,17 +103,16 @@ Relief getRelief(float blotch, float spur) {
 
   // Both fade where airways merge, and before they become finer than a pixel.
   vec2 pixelSize = vec2(fwidth(vPosition.w), 5.4 * length(fwidth(vWall.xy)));
-  vec2 strength = vec2(rings, folds * smoothstep(0.6, 0.95, bearingLength));
-  strength *= (1.0 - smoothstep(0.15, 0.55, pixelSize)) * (1.0 - spur) * (1.0 - vLarynx.x);
-  return Relief(texel.rb, texel.ga - 0.5, strength);
+  vec2 strength = vec2(rings, folds * smoothstep(0.6, 0.95, length(vWall.xy)));
+  return strength * (1.0 - smoothstep(0.15, 0.55, pixelSize)) * (1.0 - spur) * (1.0 - vLarynx.x);
 }
 
-vec3 getAlbedo(vec4 coarse, vec4 fine, Relief relief, float spur) {
+vec3 getAlbedo(vec4 coarse, vec4 fine, vec2 reliefHeight, vec2 reliefStrength, float spur) {
   float blotch = mix(coarse.g, fine.g, 0.35);
   vec3 albedo = mix(MUCOSA_RED, MUCOSA_SALMON, smoothstep(0.2, 0.72, blotch));
   albedo = mix(albedo, LARYNX_COLOR * (0.75 + 0.5 * blotch), 0.6 * vLarynx.x);
-  float cartilage = relief.strength.x * relief.height.x * relief.height.x;
-  albedo = mix(albedo, CARTILAGE_COLOR, 0.55 * cartilage + relief.strength.y * (relief.height.y - 0.38));
+  float cartilage = reliefStrength.x * reliefHeight.x * reliefHeight.x;
+  albedo = mix(albedo, CARTILAGE_COLOR, 0.55 * cartilage + reliefStrength.y * (reliefHeight.y - 0.38));
   albedo = mix(albedo, SPUR_COLOR, spur * (0.45 - 0.3 * vLarynx.x));
   albedo = mix(albedo, EPIGLOTTIS_COLOR, 0.7 * vLarynx.z);
 
@@ -129,34 +124,35 @@ vec3 getAlbedo(vec4 coarse, vec4 fine, Relief relief, float spur) {
 
   float lesionDistance = distance(vPosition.xyz, lesionBase.xyz) / max(lesionBase.w, 1e-3);
   albedo *= mix(0.62, 1.0, smoothstep(0.55, 1.35, lesionDistance));
-  return mix(albedo, INFLAMED_COLOR, 0.55 * (1.0 - smoothstep(0.7, 1.1 + 1.3 * fine.g, lesionDistance)));
+  return mix(albedo, INFLAMED_COLOR, 0.55 * fadeOut(0.7, 1.1 + 1.3 * fine.g, lesionDistance));
 }
 
 void main() {
   vec3 position = vPosition.xyz;
   vec3 normal = normalize(vNormal.xyz);
-  Projection projection = project(position, normal);
-  vec4 coarse = sampleDetail(projection, COARSE_TILE_MM);
-  vec4 fine = sampleDetail(projection, FINE_TILE_MM);
+  vec4 coarse, fine;
+  sampleDetail(position, normal, DETAIL_TILES_MM, coarse, fine);
   float spur = smoothstep(0.15, 1.1, vNormal.w);
-  Relief relief = getRelief(coarse.g, spur);
+  vec4 relief = sampleRelief(coarse.g);
+  vec2 reliefStrength = getReliefStrength(coarse.g, spur);
 
   vec3 around = cross(normal, vAxis.xyz);
   vec3 along = cross(around, normal);
-  vec2 slope = relief.slope * relief.strength * vec2(1.1, 1.7);
+  vec2 slope = relief.zw * reliefStrength * vec2(1.1, 1.7);
   vec3 unevenness = vec3(coarse.ba - 0.5, fine.b - 0.5);
   normal = normalize(normal - along * slope.x - around * slope.y + 0.24 * unevenness);
 
   float blood = getBloodCover(position, coarse.g);
-  vec3 albedo = mix(getAlbedo(coarse, fine, relief, spur), BLOOD_COLOR, 0.94 * blood);
-  float hollow = smoothstep(-0.1, -1.2, vNormal.w) + 0.3 * relief.strength.x * (1.0 - relief.height.x);
+  vec3 albedo = mix(getAlbedo(coarse, fine, relief.xy, reliefStrength, spur), BLOOD_COLOR, 0.94 * blood);
+  float hollow = fadeOut(-1.2, -0.1, vNormal.w) + 0.3 * reliefStrength.x * (1.0 - relief.x);
   albedo *= 1.0 - hollow * vec3(0.42, 0.58, 0.58);
 
-  Light light = getLight(position);
-  light.color *= vWall.w * mix(SCATTER_TINT, vec3(1.0), max(vWall.w, 1.0 - vLarynx.x));
+  vec4 lightRay = getLightRay(position);
+  vec3 lightColor = getLightColor(lightRay) * vWall.w * mix(SCATTER_TINT, vec3(1.0), max(vWall.w, 1.0 - vLarynx.x));
   vec3 ripple = 0.9 * unevenness + 1.15 * (fine.abg - 0.5);
   vec3 filmNormal = normalize(normal + ripple * (1.0 - 0.5 * vLarynx.x));
   float wetness = smoothstep(0.36, 0.6, mix(fine.g, coarse.g, 0.4) + 0.2 * spur + 0.3 * blood);
-  fragmentColor = encodeColor(shadeTissue(albedo, normal, light) + shadeFilm(filmNormal, wetness, light));
+  vec3 reflectance = shadeTissue(albedo, normal, lightRay.xyz) + shadeFilm(filmNormal, wetness, lightRay.xyz);
+  fragmentColor = encodeColor(reflectance * lightColor);
 }
 `;
