@@ -13,6 +13,8 @@ const MIN_ARRIVAL_RANGE_MM = 2;
 const LOOKAHEAD_PER_RADIUS = 1.8;
 const MIN_LOOKAHEAD_MM = 4;
 const MAX_LOOKAHEAD_MM = 16;
+/** Within this distance of the next entrance the aim is on it, so that a late release still enters. */
+const ENTRANCE_AIM_RANGE_MM = 14;
 
 // The tip's distance from the route's centerline, in radii of the route.
 const WRONG_FUNNEL_OFFSET = 0.9;
@@ -69,9 +71,14 @@ function getCenterlinePoint(nodeId, depthMm) {
   return vec3.scaleAndAdd(position, position, tangent, overshootMm);
 }
 
-/** Returns the point of the route to steer at: ahead on the centerline, and clear of `lesion`. */
-function computeAimPoint({ depthMm, radiusMm }, targetNodeId, lesion) {
+function computeLookahead({ depthMm, radiusMm }, nextNodeId) {
   const lookaheadMm = clamp(radiusMm * LOOKAHEAD_PER_RADIUS, MIN_LOOKAHEAD_MM, MAX_LOOKAHEAD_MM);
+  const toEntranceMm = getNode(nextNodeId).entranceDepthMm - depthMm;
+  return toEntranceMm <= ENTRANCE_AIM_RANGE_MM ? Math.max(lookaheadMm, toEntranceMm) : lookaheadMm;
+}
+
+/** Returns the point of the route to steer at: ahead on the centerline, and clear of `lesion`. */
+function computeAimPoint(depthMm, lookaheadMm, targetNodeId, lesion) {
   const isLesionAhead =
     lesion && isOnRoute(lesion.nodeId, targetNodeId) && depthMm < lesion.depthMm;
   if (!isLesionAhead) return getCenterlinePoint(targetNodeId, depthMm + lookaheadMm);
@@ -85,6 +92,8 @@ function computeAimPoint({ depthMm, radiusMm }, targetNodeId, lesion) {
 
 /** Returns the steering that keeps the tip on the route to `targetNodeId`. */
 export function computeRouteSteering(scope, routeLocation, targetNodeId, lesion) {
-  const aimPoint = computeAimPoint(routeLocation, targetNodeId, lesion);
-  return computeSteering(scope, aimPoint, findNextNodeId(scope.nodeId, targetNodeId));
+  const nextNodeId = findNextNodeId(scope.nodeId, targetNodeId);
+  const lookaheadMm = computeLookahead(routeLocation, nextNodeId);
+  const aimPoint = computeAimPoint(routeLocation.depthMm, lookaheadMm, targetNodeId, lesion);
+  return computeSteering(scope, aimPoint, nextNodeId);
 }

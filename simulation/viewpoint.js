@@ -16,6 +16,8 @@ const MIN_DISTANCE_MM = 3.5;
 const SEARCH_STEP_MM = 1;
 const MAX_SEARCH_DISTANCE_MM = 30;
 const CENTERING_ITERATION_COUNT = 2;
+/** A hint is followed once, with no later correction, so it aims more exactly than live advice. */
+const HINT_TOLERANCE_DEG = 5;
 
 /** A lesion is shown from this many of its base radii before it, if no wall is in the way. */
 const LESION_VIEW_RADII = 2.4;
@@ -105,6 +107,11 @@ export function getSteeringHint(nodeId, options) {
   const { side, opening } = getNode(nodeId);
   if (side === 'C') return { rotationDeltaDeg: 0, angulationDeltaDeg: 0 };
   const scope = createViewpointScope(nodeId, options);
-  const { rotationDeltaDeg, angulationDeltaDeg } = computeSteering(scope, opening.center, nodeId);
+  const { rotationDeltaDeg, angulationDeltaDeg } = computeSteering(
+    scope,
+    opening.center,
+    nodeId,
+    HINT_TOLERANCE_DEG,
+  );
   return { rotationDeltaDeg, angulationDeltaDeg };
 }

@@ -49,6 +49,15 @@ describe.each(['basic', 'standard'])('in a %s case', (difficulty) => {
   });
 });
 
+test.each([
+  ['taps as told', { reactionTimeMs: 900 }],
+  ['holds Advance instead of tapping', { reactionTimeMs: 600, ignoresShortTaps: true }],
+])('a slow learner who %s finishes safely', (description, learnerOptions) => {
+  const playSeed = (seed) =>
+    playGuidedExam({ seed, playFrame: createDelayedLearner(seed, learnerOptions) });
+  expectForSeeds(4, playSeed, SAFE_FULL_EXAM);
+});
+
 test('a learner who faces the patient finishes safely', () => {
   expectForSeeds(3, (seed) => playGuidedExam({ seed, operatorPosition: 'facing' }), SAFE_FULL_EXAM);
 });

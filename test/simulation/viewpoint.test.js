@@ -1,5 +1,5 @@
 import { computeWallDistance, hasLineOfSight } from '../../airway/distanceField';
-import { getNode, getNodes } from '../../airway/tree';
+import { getNode, getNodes, isOnRoute } from '../../airway/tree';
 import { projectPoint } from '../../simulation/lens';
 import { getCamera, stepScope } from '../../simulation/scope';
 import { computeSteering } from '../../simulation/steering';
@@ -40,6 +40,15 @@ describe.each(BRONCHUS_IDS)('the viewpoint of %s', (nodeId) => {
     stepScope(scope, getSteeringHint(nodeId, { operatorPosition }), 16);
     expect(computeSteering(scope, opening.center).errorDeg).toBeLessThan(8.1);
   });
+
+  test('has a hint that leads in without contact or further steering', () => {
+    const scope = createViewpointScope(nodeId);
+    stepScope(scope, getSteeringHint(nodeId), 16);
+    while (isOnRoute(scope.nodeId, parent.id) && !scope.isTouching) {
+      stepScope(scope, { motion: 'advance' }, 16);
+    }
+    expect(scope).toMatchObject({ nodeId, isTouching: false });
+  });
 });
 
 test.each([
@@ -59,8 +68,13 @@ test.each([
   ['L_MAIN', -1, 1],
   ['R_UPPER', 0, 1],
   ['R_B2', 1, 1],
+  ['R_B3', -1, 1],
+  ['R_B4', 1, 1],
   ['R_B6', -1, -1],
   ['R_B7', -1, 1],
+  ['R_B9', 1, 1],
+  ['L_B1_2', -1, 1],
+  ['L_B3', 1, 1],
   ['L_B6', 1, -1],
 ])('the hint for %s has the rotation sign %i and angulation sign %i', (nodeId, ...signs) => {
   const { rotationDeltaDeg, angulationDeltaDeg } = getSteeringHint(nodeId);

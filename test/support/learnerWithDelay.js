@@ -4,7 +4,7 @@ import { createRandom, drawBetween } from '../../utils/random';
 import { getMotion, TOOLS_BY_CONTROL } from './learner';
 import { createInputFromPlan } from './operator';
 
-const REACTION_TIME_MS = 400;
+const DEFAULT_REACTION_TIME_MS = 400;
 /** Each drag misses by up to this fraction of its length, plus `AIM_NOISE_DEG`. */
 const GAIN_ERROR = 0.3;
 const AIM_NOISE_DEG = 5;
@@ -19,10 +19,14 @@ function isTapFinished({ heldMotion, heldMs }, { key }) {
 }
 
 /**
- * Returns a `playFrame` for `followGuide`. The learner keeps a button held for `REACTION_TIME_MS`
+ * Returns a `playFrame` for `followGuide`. The learner keeps a button held for `reactionTimeMs`
  * after the instruction changes, uses only the highlighted control, and never steers while moving.
+ * With `ignoresShortTaps` the learner holds Advance even where the text asks for taps.
  */
-export function createDelayedLearner(seed) {
+export function createDelayedLearner(
+  seed,
+  { reactionTimeMs = DEFAULT_REACTION_TIME_MS, ignoresShortTaps = false } = {},
+) {
   const random = createRandom(seed);
   let activeControl = null;
   let staleMs = 0;
@@ -47,10 +51,10 @@ export function createDelayedLearner(seed) {
   }
 
   return function playFrame(session, instruction, frameMs) {
-    if (isTapFinished(session.scope, instruction)) activeControl = null;
+    if (!ignoresShortTaps && isTapFinished(session.scope, instruction)) activeControl = null;
     const isHoldCurrent = getMotion(instruction) !== null && instruction.control === activeControl;
     staleMs = drag || isHoldCurrent ? 0 : staleMs + frameMs;
-    if (staleMs > REACTION_TIME_MS) startAction(session, instruction);
+    if (staleMs > reactionTimeMs) startAction(session, instruction);
     const heldInput = { ...IDLE_INPUT, motion: getMotion({ control: activeControl }) };
     stepSession(session, drag ? continueDrag(frameMs) : heldInput, frameMs);
   };
