@@ -16,13 +16,17 @@ function serializeElements() {
 
   const isControl = (element) => element.matches(`${CONTROL_SELECTOR}, [tabindex="0"]`);
 
-  /** Lists `element` and its ancestors, omitting those that neither clip, paint nor take touches. */
+  const getTextNodes = ({ childNodes }) =>
+    [...childNodes].filter((node) => node.nodeType === Node.TEXT_NODE && node.data.trim());
+  const isMeasured = (element) => isControl(element) || getTextNodes(element).length > 0;
+
+  /** Lists those of `element` and its ancestors that clip, paint or are measured themselves. */
   function describeAncestors(element) {
     const ancestors = [];
     for (let current = element; current !== document.body; current = current.parentElement) {
       const { overflowX, overflowY, backgroundColor, display } = getComputedStyle(current);
       const isPlain = overflowX === 'visible' && backgroundColor === TRANSPARENT;
-      if (display === 'contents' || (isPlain && !isControl(current))) continue;
+      if (display === 'contents' || (isPlain && !isMeasured(current))) continue;
       ancestors.push({
         index: indexByElement.get(current),
         box: toBox(current.getBoundingClientRect()),
@@ -74,11 +78,9 @@ function serializeElements() {
   }
 
   const elements = allElements.flatMap((element) => {
-    const textNodes = [...element.childNodes].filter(
-      (node) => node.nodeType === Node.TEXT_NODE && node.data.trim(),
-    );
+    const textNodes = getTextNodes(element);
     const hasRole = element.matches(CONTROL_SELECTOR);
-    if (!isControl(element) && textNodes.length === 0) return [];
+    if (!isMeasured(element)) return [];
     if (!element.checkVisibility({ opacityProperty: true, visibilityProperty: true })) return [];
     if (element.closest('[aria-hidden="true"]')) return [];
 
