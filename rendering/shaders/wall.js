@@ -79,17 +79,17 @@ const float RINGS_PER_TILE = 8.0;
 
 const vec3 MUCOSA_RED = vec3(0.72, 0.195, 0.15);
 const vec3 MUCOSA_SALMON = vec3(0.83, 0.345, 0.245);
-const vec3 CARTILAGE_COLOR = vec3(0.92, 0.53, 0.37);
+const vec3 CARTILAGE_COLOR = vec3(0.93, 0.55, 0.41);
 const vec3 SPUR_COLOR = vec3(0.95, 0.58, 0.45);
 const vec3 LARYNX_COLOR = vec3(0.80, 0.235, 0.195);
 const vec3 EPIGLOTTIS_COLOR = vec3(0.86, 0.40, 0.27);
-const vec3 CORD_COLOR = vec3(1.5, 1.2, 1.06);
+const vec3 CORD_COLOR = vec3(1.5, 1.18, 0.98);
 
 // The relief is in pairs: the cartilage rings, then the longitudinal folds.
 // xy: their heights (0 to 1), zw: their slopes.
 vec4 sampleRelief(float blotch) {
   float angle = atan(vWall.x, vWall.y + 1e-5);
-  vec2 coordinate = vec2(angle / TURN, vPosition.w / RINGS_PER_TILE) + (blotch - 0.5) * vec2(0.012, 0.02);
+  vec2 coordinate = vec2(angle / TURN, vPosition.w / RINGS_PER_TILE) + (blotch - 0.5) * vec2(0.012, 0.012);
   vec4 texel = textureLod(reliefMap, coordinate, 0.0);
   return vec4(texel.rb, texel.ga - 0.5);
 }
@@ -99,6 +99,7 @@ vec2 getReliefStrength(float blotch, float spur) {
   float posterior = smoothstep(0.55, 0.80, vWall.y + 0.25 * (blotch - 0.5));
   float membrane = vWall.z * posterior;
   float rings = (1.0 - posterior * max(vWall.z, 0.7)) * mix(0.16, 1.0, largeAirway * largeAirway);
+  rings *= min(2.0 * blotch, 1.0);
   float folds = max(membrane, (1.0 - largeAirway) * (0.3 + 0.5 * posterior));
 
   // Both fade where airways merge, and before they become finer than a pixel.
@@ -112,15 +113,15 @@ vec3 getAlbedo(vec4 coarse, vec4 fine, vec2 reliefHeight, vec2 reliefStrength, f
   vec3 albedo = mix(MUCOSA_RED, MUCOSA_SALMON, smoothstep(0.2, 0.72, blotch));
   albedo = mix(albedo, LARYNX_COLOR * (0.75 + 0.5 * blotch), 0.6 * vLarynx.x);
   float cartilage = reliefStrength.x * reliefHeight.x * reliefHeight.x;
-  albedo = mix(albedo, CARTILAGE_COLOR, 0.55 * cartilage + reliefStrength.y * (reliefHeight.y - 0.38));
+  albedo = mix(albedo, CARTILAGE_COLOR, 0.72 * cartilage + 0.8 * reliefStrength.y * (reliefHeight.y - 0.34));
   albedo = mix(albedo, SPUR_COLOR, spur * (0.45 - 0.3 * vLarynx.x));
   albedo = mix(albedo, EPIGLOTTIS_COLOR, 0.7 * vLarynx.z);
 
   float coarseShare = mix(0.45, 0.95, smoothstep(2.5, 7.0, vAxis.w));
   float vessels = (coarseShare * coarse.r + 0.7 * fine.r) * (1.75 - 1.7 * coarse.g);
-  vessels *= (1.0 - 0.6 * cartilage) * (1.0 - 0.55 * spur) * (1.0 - 0.1 * vLarynx.x + 0.9 * vLarynx.z);
+  vessels *= (1.0 - 0.45 * cartilage) * (1.0 - 0.55 * spur) * (1.0 - 0.1 * vLarynx.x + 0.9 * vLarynx.z);
   albedo = mix(albedo, VESSEL_COLOR, clamp(0.85 * vessels, 0.0, 0.8));
-  albedo = mix(albedo, CORD_COLOR, vLarynx.y * (0.95 - 0.35 * fine.r));
+  albedo = mix(albedo, CORD_COLOR, vLarynx.y * vLarynx.y * (0.9 - 0.45 * fine.r));
 
   float lesionDistance = distance(vPosition.xyz, lesionBase.xyz) / max(lesionBase.w, 1e-3);
   albedo *= mix(0.62, 1.0, smoothstep(0.55, 1.35, lesionDistance));
@@ -132,13 +133,13 @@ void main() {
   vec3 normal = normalize(vNormal.xyz);
   vec4 coarse, fine;
   sampleDetail(position, normal, DETAIL_TILES_MM, coarse, fine);
-  float spur = smoothstep(0.15, 1.1, vNormal.w);
+  float spur = smoothstep(0.1, 1.0, vNormal.w);
   vec4 relief = sampleRelief(coarse.g);
   vec2 reliefStrength = getReliefStrength(coarse.g, spur);
 
   vec3 around = cross(normal, vAxis.xyz);
   vec3 along = cross(around, normal);
-  vec2 slope = relief.zw * reliefStrength * vec2(1.1, 1.7);
+  vec2 slope = relief.zw * reliefStrength * vec2(0.72, 1.5);
   vec3 unevenness = vec3(coarse.ba - 0.5, fine.b - 0.5);
   normal = normalize(normal - along * slope.x - around * slope.y + 0.24 * unevenness);
 
@@ -150,7 +151,7 @@ void main() {
   vec4 lightRay = getLightRay(position);
   vec3 lightColor = getLightColor(lightRay) * vWall.w * mix(SCATTER_TINT, vec3(1.0), max(vWall.w, 1.0 - vLarynx.x));
   vec3 ripple = 0.9 * unevenness + 1.15 * (fine.abg - 0.5);
-  vec3 filmNormal = normalize(normal + ripple * (1.0 - 0.5 * vLarynx.x));
+  vec3 filmNormal = normalize(normal + ripple * (0.85 - 0.45 * vLarynx.x));
   float wetness = smoothstep(0.36, 0.6, mix(fine.g, coarse.g, 0.4) + 0.2 * spur + 0.3 * blood);
   vec3 reflectance = shadeTissue(albedo, normal, lightRay.xyz) + shadeFilm(filmNormal, wetness, lightRay.xyz);
   fragmentColor = encodeColor(reflectance * lightColor);
