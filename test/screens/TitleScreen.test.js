@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { preloadAirwayAssets } from '../../rendering/airwayAssets';
+import { decodeAirwayAssetSlice } from '../../rendering/airwayAssets';
 import { pressButton } from '../support/historyControls';
 import { renderApp } from '../support/renderApp';
 import { createRunEntries } from '../support/storedRuns';
@@ -34,11 +34,18 @@ test.each([
 });
 
 test('the airway assets are decoded only after Title shows', async () => {
-  preloadAirwayAssets.mockClear();
+  decodeAirwayAssetSlice.mockClear();
   const { advanceTime } = await renderApp();
-  expect(preloadAirwayAssets).not.toHaveBeenCalled();
+  expect(decodeAirwayAssetSlice).not.toHaveBeenCalled();
   await advanceTime(1000);
-  expect(preloadAirwayAssets).toHaveBeenCalledTimes(1);
+  expect(decodeAirwayAssetSlice).toHaveBeenCalled();
+});
+
+test('Title decodes slices of the airway assets until they are complete', async () => {
+  decodeAirwayAssetSlice.mockReset().mockReturnValueOnce(false).mockReturnValue(true);
+  const { advanceTime } = await renderApp();
+  await advanceTime(2000);
+  expect(decodeAirwayAssetSlice).toHaveBeenCalledTimes(2);
 });
 
 test.each([
