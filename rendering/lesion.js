@@ -5,6 +5,7 @@ import { sampleRoute } from '../airway/centerline';
 import { getNode } from '../airway/tree';
 import { createMaterial, createMesh, createUniforms } from './meshFactory';
 import { LESION_FRAGMENT_SHADER, LESION_VERTEX_SHADER, MAX_SPHERE_COUNT } from './shaders/lesion';
+import { LIGHT_REACH_RADII } from './vertexFormat';
 
 const BLEED_SPREAD_RADII = 0.6;
 
@@ -13,6 +14,10 @@ const APPEARANCES = {
   nodular: { lesionColor: [0.95, 0.42, 0.29], mottling: 0.85, lobulation: 0.09 },
   pale: { lesionColor: [1.05, 0.76, 0.52], mottling: 0.7, lobulation: 0.08 },
 };
+
+function isWithinLight(camera, { center, nodeId }) {
+  return vec3.distance(camera.position, center) < LIGHT_REACH_RADII * getNode(nodeId).radiusMm;
+}
 
 /** The mass, and the uniforms through which it reddens and bleeds onto the wall. */
 export function createLesion(sharedUniforms) {
@@ -64,8 +69,7 @@ export function createLesion(sharedUniforms) {
     object,
     update({ camera, lesion, effects }) {
       if (lesion !== currentLesion) setLesion(lesion);
-      object.visible =
-        Boolean(lesion) && getNode(camera.nodeId).neighbors.includes(getNode(lesion.nodeId));
+      object.visible = Boolean(lesion) && isWithinLight(camera, lesion);
       updateBleed(effects.bleeding ?? 0);
     },
   };
