@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 
 import { typography } from '../../../constants/theme';
@@ -18,25 +18,23 @@ export default function AngleReadout({ angleDeg, variant, color, testID }) {
   const { fontFamily, fontSize, lineHeight } = typography[variant];
 
   return (
-    <AnimatedTextInput
-      aria-hidden
-      readOnly
-      tabIndex={-1}
-      allowFontScaling={false}
-      underlineColorAndroid="transparent"
-      animatedProps={animatedProps}
-      testID={testID}
-      style={[styles.readout, { color, fontFamily, fontSize, height: lineHeight }]}
-    />
+    <View style={styles.frame}>
+      <AnimatedTextInput
+        aria-hidden
+        readOnly
+        tabIndex={-1}
+        allowFontScaling={false}
+        underlineColorAndroid="transparent"
+        animatedProps={animatedProps}
+        testID={testID}
+        style={[styles.readout, { color, fontFamily, fontSize, height: lineHeight }]}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  readout: {
-    width: '100%',
-    padding: 0,
-    textAlign: 'center',
-    includeFontPadding: false,
-    pointerEvents: 'none',
-  },
+  // Android ignores pointerEvents on a TextInput, which cancels every gesture when it is touched.
+  frame: { pointerEvents: 'none' },
+  readout: { width: '100%', padding: 0, textAlign: 'center', includeFontPadding: false },
 });
