@@ -17,5 +17,5 @@ window.createView = function createView(sizePx) {
   // A clock that stands still keeps the render target at full size.
   const renderer = createEndoscopeRenderer(gl, () => 0);
   const drawFrame = (frame) => renderer.render({ timeMs: 0, lesion: null, effects: {}, ...frame });
-  return { canvas, gl, drawFrame };
+  return { canvas, gl, drawFrame, dispose: renderer.dispose };
 };
