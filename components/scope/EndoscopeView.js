@@ -7,6 +7,7 @@ import AimCue from './view/AimCue';
 import EndoscopeSurface from './view/EndoscopeSurface';
 import LabelOverlay from './view/LabelOverlay';
 import SteeringArrows from './view/SteeringArrows';
+import useSurfaceSize from './view/useSurfaceSize';
 
 /** A drag must travel this far before it steers, so that a label can still be tapped. */
 const LABEL_TAP_SLOP_PT = 6;
@@ -26,6 +27,7 @@ export default function EndoscopeView({
   ...labelProps
 }) {
   const sensitivity = useSettings((settings) => settings.sensitivity);
+  const surfaceSize = useSurfaceSize(size);
   const gain = sensitivity / size;
 
   const pan = Gesture.Pan()
@@ -41,7 +43,9 @@ export default function EndoscopeView({
   return (
     <GestureDetector gesture={pan} touchAction={isSteerable ? 'none' : 'auto'}>
       <View testID={testID} style={[styles.view, { width: size, height: size }]}>
-        <EndoscopeSurface key={size} channel={channel} size={size} />
+        {surfaceSize !== null && (
+          <EndoscopeSurface key={surfaceSize} channel={channel} size={surfaceSize} />
+        )}
         <LabelOverlay
           channel={channel}
           viewSize={size}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { createEndoscopeRenderer } from '../../../rendering/endoscopeRenderer';
+import { isContextDestroyed } from '../../../rendering/glRenderer';
 import { getCamera } from '../../../simulation/scope';
 import { useStores } from '../../../store/StoreProvider';
 import useIsScreenActive from '../useIsScreenActive';
@@ -16,15 +17,20 @@ function EndoscopeSurface({ channel, size }) {
   const isScreenActive = useIsScreenActive();
   const isMotionReduced = useReducedMotion();
   // A new object draws again: Android replaces the context, and a layout clears a web canvas.
-  const [surface, setSurface] = useState({ renderer: null });
+  const [surface, setSurface] = useState({ gl: null, renderer: null });
   const [error, setError] = useState(null);
   const { renderer } = surface;
 
+  // three.js can throw on a destroyed context. Its replacement arrives in `onContextCreate`.
+  const reportError = useCallback((glError, gl) => {
+    if (!isContextDestroyed(gl)) setError(glError);
+  }, []);
+
   function handleContextCreate(gl) {
     try {
-      setSurface({ renderer: createEndoscopeRenderer(gl, clock.getMonotonicMs) });
+      setSurface({ gl, renderer: createEndoscopeRenderer(gl, clock.getMonotonicMs) });
     } catch (creationError) {
-      setError(creationError);
+      reportError(creationError, gl);
     }
   }
 
@@ -32,15 +38,15 @@ function EndoscopeSurface({ channel, size }) {
 
   const drawSnapshot = useCallback(
     ({ scope, timeMs, lesion, effects }) => {
-      if (!isScreenActive) return;
+      if (!isScreenActive || !surface.renderer) return;
       try {
         const camera = getCamera(scope);
-        surface.renderer?.render({ camera, timeMs, lesion, effects, isMotionReduced });
+        surface.renderer.render({ camera, timeMs, lesion, effects, isMotionReduced });
       } catch (renderError) {
-        setError(renderError);
+        reportError(renderError, surface.gl);
       }
     },
-    [isMotionReduced, isScreenActive, surface],
+    [isMotionReduced, isScreenActive, reportError, surface],
   );
   useSnapshotListener(channel, drawSnapshot);
 
