@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import EndExamDialog from '../components/procedure/EndExamDialog';
-import KeepAwake from '../components/procedure/KeepAwake';
 import PauseMenu from '../components/procedure/PauseMenu';
 import ProcedureLayout from '../components/procedure/ProcedureLayout';
 import useProcedureNavigation from '../components/procedure/useProcedureNavigation';
 import useFrameLoop from '../components/scope/useFrameLoop';
+import KeepAwake from '../components/ui/KeepAwake';
 import { useProcedure, useSettings } from '../store/StoreProvider';
 
 export default function ProcedureScreen() {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { scopeColors } from '../../constants/theme';
 import useScopeLayout from '../scope/useScopeLayout';
 import AppText from '../ui/AppText';
+import useAnnouncement from '../ui/useAnnouncement';
 import BronchusHeading from './BronchusHeading';
 
 /** A longer message fits the smallest phones only in the smallest type. */
@@ -11,6 +12,7 @@ const MAX_COMPACT_CAPTION_LENGTH = 60;
 /** Fills the status slot of a `ScopeLayout` with a node's names and one `message`. */
 export default function BronchusStatus({ nodeId, message }) {
   const { isTablet, isCompact } = useScopeLayout();
+  useAnnouncement(message);
   const phoneVariant =
     isCompact && message.length > MAX_COMPACT_CAPTION_LENGTH ? 'micro' : 'caption';
   return (
@@ -18,7 +20,6 @@ export default function BronchusStatus({ nodeId, message }) {
       <BronchusHeading nodeId={nodeId} />
       <AppText
         testID="status-message"
-        accessibilityLiveRegion="polite"
         variant={isTablet ? 'body' : phoneVariant}
         color={scopeColors.primaryText}
         maxFontSizeMultiplier={1}

@@ -12,6 +12,7 @@ import useScopeLayout from '../scope/useScopeLayout';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import IconTile from '../ui/IconTile';
+import useAnnouncement from '../ui/useAnnouncement';
 import { getVerdict } from './verdicts';
 
 /** The verdict on `answer`, then the right bronchus and its landmark. */
@@ -20,6 +21,8 @@ export default function FeedbackPanel({ mode, answer, isLastQuestion, onNext }) 
   const { isCompact } = useScopeLayout();
   const { getLabel } = useAnatomyNames();
   const { key, icon, tone } = getVerdict(answer);
+  const verdict = t(`quiz.feedback.${key}`);
+  useAnnouncement(verdict);
 
   const nextButton = (
     <Button
@@ -37,7 +40,7 @@ export default function FeedbackPanel({ mode, answer, isLastQuestion, onNext }) 
         <IconTile icon={icon} tone={tone} />
         <View style={styles.fill}>
           <AppText variant="heading" tone={tone}>
-            {t(`quiz.feedback.${key}`)}
+            {verdict}
           </AppText>
           {key === 'wrong' && (
             <AppText variant="caption" isSecondary>

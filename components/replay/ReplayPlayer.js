@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { scopeColors, spacing } from '../../constants/theme';
 import useFrameLoop from '../scope/useFrameLoop';
+import KeepAwake from '../ui/KeepAwake';
 import useLayout from '../ui/useLayout';
 import ReplayHeader from './ReplayHeader';
 import ReplayPanel from './ReplayPanel';
@@ -17,7 +18,7 @@ const SIDE_COLUMN_WIDTHS = { compact: 296, regular: 352 };
 function ReplayLoop({ store }) {
   const isPlaying = useStore(store, (state) => state.isPlaying);
   useFrameLoop(store.getState().step, isPlaying);
-  return null;
+  return isPlaying ? <KeepAwake /> : null;
 }
 
 /** The whole Replay screen of a loaded run. Takes the options of `createReplayStore`. */

@@ -9,12 +9,13 @@ import { formatDuration, formatSeconds } from '../../utils/format';
 import { toWholeSeconds } from '../../utils/units';
 import EventLegend from '../run/EventLegend';
 import { getTimeAtX } from '../run/EventMarks';
+import { declareStandardActions } from '../ui/accessibilityProps';
 import AppText from '../ui/AppText';
 import useMeasuredSize from '../ui/useMeasuredSize';
 import ScrubberTrack from './ScrubberTrack';
 
 const ACCESSIBILITY_STEPS_MS = { increment: 5000, decrement: -5000 };
-const ACCESSIBILITY_ACTIONS = Object.keys(ACCESSIBILITY_STEPS_MS).map((name) => ({ name }));
+const ACCESSIBILITY_ACTIONS = declareStandardActions(...Object.keys(ACCESSIBILITY_STEPS_MS));
 
 function createScrubGesture(store, width) {
   const { durationMs, beginScrub, seek, endScrub } = store.getState();

@@ -1,10 +1,11 @@
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import { createActivationProps } from '../ui/accessibilityProps';
+
 const MAX_TAP_DURATION_MS = 10000;
 const PRESSED_OPACITY = 0.72;
 const PRESSED_SCALE = 0.96;
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /**
  * A button built on a tap gesture, which, unlike `Pressable`, fires while another finger is down.
@@ -41,8 +42,7 @@ export default function TapArea({
         accessible
         role="button"
         aria-disabled={isDisabled}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handlePress}
+        {...createActivationProps(handlePress)}
         testID={testID}
         style={[style, pressedStyle]}
         {...viewProps}

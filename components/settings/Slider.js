@@ -3,13 +3,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { lightColors, MIN_TOUCH_TARGET, radii, shadows, spacing } from '../../constants/theme';
 import { clamp, lerp } from '../../utils/math';
+import { declareStandardActions } from '../ui/accessibilityProps';
 import IconButton from '../ui/IconButton';
 import useMeasuredSize from '../ui/useMeasuredSize';
 
 const THUMB_SIZE = 26;
 const TRACK_HEIGHT = 6;
 const DRAG_THRESHOLD = 6;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACCESSIBILITY_ACTIONS = declareStandardActions('increment', 'decrement');
 
 /** A stepped slider between two buttons. `range` is `{ minimum, maximum, step }`. */
 export default function Slider({ range, value, valueText, labels, onChange, testID }) {

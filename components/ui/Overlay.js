@@ -30,7 +30,12 @@ export default function Overlay({ title, testID, onDismiss, frameStyle, panelSty
             style={styles.scrim}
           />
         </Animated.View>
-        <View onAccessibilityEscape={onDismiss} style={[styles.frame, frameStyle]}>
+        {/* A view that is collapsed away would not receive VoiceOver's escape gesture. */}
+        <View
+          collapsable={false}
+          onAccessibilityEscape={onDismiss}
+          style={[styles.frame, frameStyle]}
+        >
           <Animated.View
             role="dialog"
             aria-label={title}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { getNode } from '../../airway/tree';
 import en from '../../locales/en.json';
@@ -61,6 +62,14 @@ describe('Name it', () => {
     await app.advanceTime(APPROACH_TIMEOUT_MS, READING_TIME_MS);
     expect(readScope().position).toEqual(createViewpointScope('L_B4').position);
     expect(screen.getByTestId('opening-ring-L_B4')).toBeOnTheScreen();
+  });
+
+  test('announces the verdict to screen readers', async () => {
+    const { questions } = await startRound('name', 'L_B4');
+    await chooseAnswer(questions[0], true);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      en.quiz.feedback.correct,
+    );
   });
 
   test('skips the approach on request', async () => {

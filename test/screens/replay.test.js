@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import EndoscopeView from '../../components/scope/EndoscopeView';
+import KeepAwake from '../../components/ui/KeepAwake';
 import { filterEvents } from '../../simulation/events';
 import { createKey, RECORD_KINDS } from '../../storage/keys';
 import { formatDuration } from '../../utils/format';
@@ -53,6 +54,12 @@ describe('a replay opened from the start', () => {
   beforeEach(async () => {
     app = await renderStoredResults([session]);
     await openReplayWith(screen.getByTestId('replay-button'));
+  });
+
+  test('keeps the screen on only while it plays', async () => {
+    expect(screen.UNSAFE_queryByType(KeepAwake)).not.toBeNull();
+    await pressLabelled('Pause');
+    expect(screen.UNSAFE_queryByType(KeepAwake)).toBeNull();
   });
 
   test('plays at once in real time', async () => {

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { radii, scopeColors, spacing } from '../../../constants/theme';
+import { createActivationProps } from '../../ui/accessibilityProps';
 import AppText from '../../ui/AppText';
 import Icon from '../../ui/Icon';
 import Highlight from './Highlight';
@@ -13,7 +14,6 @@ const APPEARANCES = {
   advance: { icon: 'arrow-up', backgroundColor: scopeColors.primary },
   withdraw: { icon: 'arrow-down', backgroundColor: scopeColors.secondaryButton },
 };
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 const HELD_SCALE = 0.97;
 const HELD_GLOW_OPACITY = 0.18;
 const MIN_ASPECT_FOR_STACKING = 1.1;
@@ -41,7 +41,6 @@ export default function HoldButton({
     if (isEnabled) begin();
     else if (!isDisabled) onRefused?.();
   }
-  const handleActivation = () => handlePress(beginTimedHold);
 
   // Pan begins at touch-down and tolerates drift, where LongPress waits 500 ms and cancels.
   const pan = Gesture.Pan()
@@ -67,9 +66,7 @@ export default function HoldButton({
         aria-label={t(`scope.${motion}`)}
         aria-disabled={!isEnabled}
         accessibilityHint={t('scope.holdHint')}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleActivation}
-        onAccessibilityTap={handleActivation}
+        {...createActivationProps(() => handlePress(beginTimedHold))}
         testID={testID}
         style={[
           styles.button,

@@ -2,6 +2,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { useHaptics } from '../../../store/StoreProvider';
+import { declareStandardActions } from '../../ui/accessibilityProps';
 import useScopeAngle from './useScopeAngle';
 
 const TAP_MAX_DURATION_MS = 250;
@@ -72,8 +73,7 @@ export default function useAngleControl({
       'aria-valuenow': settledDeg,
       'aria-valuetext': describeAngle(settledDeg),
       accessibilityActions: [
-        { name: 'increment' },
-        { name: 'decrement' },
+        ...declareStandardActions('increment', 'decrement'),
         { name: 'activate', label: neutralLabel },
       ],
       onAccessibilityAction: handleAccessibilityAction,

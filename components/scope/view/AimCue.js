@@ -7,6 +7,7 @@ import { HIT_ANGLE_DEG } from '../../../simulation/biopsy';
 import { LENS_SCALE } from '../../../simulation/lens';
 import { toRadians } from '../../../utils/math';
 import Icon from '../../ui/Icon';
+import useAnnouncement from '../../ui/useAnnouncement';
 import LabelChip from './LabelChip';
 import { getLabelStyle, measureLabel } from './labelMetrics';
 import { centerInView, overlayStyles } from './overlayStyles';
@@ -35,6 +36,8 @@ export function getAimCaptionBox(viewSize, t) {
 /** The forceps' reticle, and what a biopsy still needs: `cue` is 'closer', 'aim' or 'ready'. */
 export default function AimCue({ cue, viewSize }) {
   const { t } = useTranslation();
+  const caption = t(`scope.aimCue.${cue}`);
+  useAnnouncement(caption);
   const { icon, color } = APPEARANCES[cue];
   const labelStyle = getLabelStyle(viewSize);
   const { y, width, height } = getAimCaptionBox(viewSize, t);
@@ -66,12 +69,11 @@ export default function AimCue({ cue, viewSize }) {
       </View>
       <View
         accessible
-        aria-live="polite"
         testID="aim-cue"
         style={[centerInView(viewSize, width, height), { transform: [{ translateY: y }] }]}
       >
         <LabelChip
-          text={t(`scope.aimCue.${cue}`)}
+          text={caption}
           size={{ width, height }}
           labelStyle={labelStyle}
           color={color}

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { computePadTravel } from '../../../components/scope/controls/controlMapping';
 import EndoscopeView from '../../../components/scope/EndoscopeView';
@@ -223,6 +224,14 @@ describe('a tool', () => {
     expect(tool.onPress).toHaveBeenCalledTimes(1);
   });
 
+  test("is activated by VoiceOver's double tap", async () => {
+    const tool = createTool();
+    await renderScope(<FreeScopeScreen tools={[tool]} />);
+    fireEvent(screen.getByTestId('suction-button'), 'accessibilityTap');
+
+    expect(tool.onPress).toHaveBeenCalledTimes(1);
+  });
+
   test('reports a tap while it is disabled, instead of acting', async () => {
     const tool = createTool({ isDisabled: true });
     await renderScope(<FreeScopeScreen tools={[tool]} />);
@@ -239,6 +248,29 @@ describe('a tool', () => {
       'suction-button-highlight',
     ]);
   });
+});
+
+test.each(['angulation-readout', 'rotation-readout'])(
+  'a view around %s keeps touches from it, since a touched TextInput cancels gestures on Android',
+  async (testID) => {
+    await renderScope(<FreeScopeScreen />);
+    let frame = screen.getByTestId(testID, { includeHiddenElements: true });
+    while (frame.type !== View) frame = frame.parent;
+
+    expect(StyleSheet.flatten(frame.props.style).pointerEvents).toBe('none');
+  },
+);
+
+test('only Android is given actions without a label, whose names iOS would read out', async () => {
+  await renderScope(<FreeScopeScreen />);
+  const unlabelledNames = ['angulation-pad', 'advance-button']
+    .flatMap((testID) => screen.getByTestId(testID).props.accessibilityActions)
+    .filter(({ label }) => !label)
+    .map(({ name }) => name);
+
+  expect(unlabelledNames).toEqual(
+    Platform.select({ ios: [], android: ['increment', 'decrement', 'activate'] }),
+  );
 });
 
 test('steering while advancing makes no React commit', async () => {

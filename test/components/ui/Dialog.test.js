@@ -32,6 +32,13 @@ test('a tap on the scrim dismisses the dialog', () => {
   expect(onDismiss).toHaveBeenCalledTimes(1);
 });
 
+test("VoiceOver's escape gesture has a native view that dismisses the dialog", () => {
+  const onDismiss = jest.fn();
+  render(createHost([{ title: 'Quit?', onDismiss }]));
+  const frame = screen.UNSAFE_getByProps({ onAccessibilityEscape: onDismiss });
+  expect(frame.props.collapsable).toBe(false);
+});
+
 test('screen readers reach only the topmost dialog', () => {
   render(createHost([{ title: 'Paused' }, { title: 'Quit?' }]));
   expect(screen.getByText('Quit?')).toBeOnTheScreen();
