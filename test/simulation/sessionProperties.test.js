@@ -10,6 +10,10 @@ import { createReplay, openReplay } from '../../simulation/replay';
 import { createRun, isFullExam } from '../../simulation/run';
 import { completeSession, stepSession } from '../../simulation/session';
 import { SESSION_STATES } from '../../simulation/sessionState';
+import { decodeRecord, encodeRecord } from '../../storage/records';
+import { REPLAY_RECORD_SCHEMA } from '../../storage/schemas/replay';
+import { RUN_RECORD_SCHEMA } from '../../storage/schemas/run';
+import { AUTOSAVE_RECORD_SCHEMA } from '../../storage/schemas/session';
 import {
   createTestSession,
   driveToNode,
@@ -146,6 +150,22 @@ test('a session holds no value that JSON drops or turns into null', () => {
       return value;
     });
     expect(lossyKeys).toEqual([]);
+  });
+});
+
+function expectRoundTrip(schema, data) {
+  expect(decodeRecord(schema, encodeRecord(data))).toEqual(JSON.parse(JSON.stringify(data)));
+}
+
+test('every autosave is read back unchanged', () => {
+  expectAfterEachAction(20, (session) => expectRoundTrip(AUTOSAVE_RECORD_SCHEMA, session));
+});
+
+test('every run and replay is read back unchanged', () => {
+  expectForAllSessions(20, (session) => {
+    completeSession(session, ENDED_AT);
+    expectRoundTrip(RUN_RECORD_SCHEMA, { sequence: 1, run: createRun(session) });
+    expectRoundTrip(REPLAY_RECORD_SCHEMA, createReplay(session));
   });
 });
 
