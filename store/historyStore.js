@@ -32,6 +32,8 @@ export function createHistoryStore({ storage, quiz, storageStatus }) {
         set({ isLoaded: true, summaries: [...get().summaries, ...storedSummaries] });
       },
 
+      offerResume: (session) => set({ resumableSession: session }),
+
       clearResumable: () => set({ resumableSession: null }),
 
       async saveAutosave(session) {

@@ -91,7 +91,8 @@ export function createProcedureStore({ dependencies, settings, history }) {
       saveSession(session);
     }
 
-    function openNewSession({ case: caseSpec, labelsOn, isGuided, operatorPosition }) {
+    function openNewSession({ case: caseSpec, labelsOn, isGuided }) {
+      const { operatorPosition } = settings.getState();
       const options = { caseSpec: { ...caseSpec }, labelsOn, isGuided, operatorPosition };
       openSession(
         createSession({ id: createSessionId(), createdAt: getIsoTime(), ...options }),
@@ -126,7 +127,6 @@ export function createProcedureStore({ dependencies, settings, history }) {
           case: createCaseSpec(seed ?? createSeed(), difficulty),
           labelsOn,
           isGuided,
-          operatorPosition: settings.getState().operatorPosition,
         });
       },
 
@@ -138,6 +138,14 @@ export function createProcedureStore({ dependencies, settings, history }) {
         if (isOpen()) return;
         history.getState().clearResumable();
         openSession(session, true);
+      },
+
+      /** Closes the open case without ending it, so that the resume prompt offers it. */
+      suspendCase() {
+        if (!isOpen()) return;
+        appStateSubscription.remove();
+        history.getState().offerResume(get().session);
+        set({ sessionId: null });
       },
 
       declineResume(session) {

@@ -8,9 +8,15 @@ import StateMessage from '../ui/StateMessage';
 export default function CrashScreen({ onResume, onOpenTitle }) {
   const { t } = useTranslation();
   const hasRunningCase = useProcedure((state) => state.sessionId !== null);
+  const suspendCase = useProcedure((state) => state.suspendCase);
+
+  function openTitle() {
+    suspendCase();
+    onOpenTitle();
+  }
 
   const resumeAction = { label: t('shell.resumeCase'), icon: 'play', onPress: onResume };
-  const titleAction = { label: t('shell.crash.openTitle'), onPress: onOpenTitle };
+  const titleAction = { label: t('shell.crash.openTitle'), onPress: openTitle };
   return (
     <Screen testID="crash-screen">
       <StateMessage

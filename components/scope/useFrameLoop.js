@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import { useStores } from '../../store/StoreProvider';
 import useIsScreenActive from './useIsScreenActive';
@@ -6,12 +6,13 @@ import useLatestCallback from './useLatestCallback';
 
 /**
  * Calls `onFrame(deltaMs)` once a frame while `isRunning` and the screen is active. Time spent
- * stopped is never part of a `deltaMs`.
+ * stopped is never part of a `deltaMs`. An error in `onFrame` goes to the error boundary.
  */
 export default function useFrameLoop(onFrame, isRunning = true) {
   const { clock } = useStores().dependencies;
   const isScreenActive = useIsScreenActive();
   const handleFrame = useLatestCallback(onFrame);
+  const [frameError, setFrameError] = useState(null);
 
   useLayoutEffect(() => {
     if (!isRunning || !isScreenActive) return undefined;
@@ -24,9 +25,15 @@ export default function useFrameLoop(onFrame, isRunning = true) {
       previousMs = nowMs;
       // Requested first, so that a cleanup caused by `onFrame` cancels the next frame.
       frameHandle = clock.requestFrame(runFrame);
-      handleFrame(deltaMs);
+      try {
+        handleFrame(deltaMs);
+      } catch (error) {
+        setFrameError(error);
+      }
     }
 
     return () => clock.cancelFrame(frameHandle);
   }, [clock, handleFrame, isRunning, isScreenActive]);
+
+  if (frameError) throw frameError;
 }

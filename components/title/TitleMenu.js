@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ROUTES } from '../../constants/routes';
 import { spacing } from '../../constants/theme';
-import { useProcedure } from '../../store/StoreProvider';
-import useOpenProcedure from '../procedure/useOpenProcedure';
 import Button from '../ui/Button';
 import useLayout from '../ui/useLayout';
 import MenuTile from './MenuTile';
@@ -25,20 +23,17 @@ const TILE_ROWS = [
 export default function TitleMenu() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openProcedure = useOpenProcedure();
   const { isCompact, isShort } = useLayout();
   const captions = { history: useHistoryCaption() };
-  // Title is reached with a running case only from the crash screen.
-  const hasRunningCase = useProcedure((state) => state.sessionId !== null);
   const gap = isCompact || isShort ? spacing.sm : spacing.md;
 
   return (
     <View style={{ gap }}>
       <Button
         icon="play"
-        label={t(hasRunningCase ? 'shell.resumeCase' : 'common.startCase')}
+        label={t('common.startCase')}
         testID="start-case-button"
-        onPress={hasRunningCase ? openProcedure : () => navigation.navigate(ROUTES.caseSetup)}
+        onPress={() => navigation.navigate(ROUTES.caseSetup)}
       />
       {TILE_ROWS.map((tiles) => (
         <View key={tiles[0].name} style={[styles.row, { gap }]}>

@@ -2,7 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
 
 import { pressButton } from '../support/historyControls';
+import { startCase } from '../support/procedureDriver';
 import { flushPromises, renderApp } from '../support/renderApp';
+import { dragPad, pressHold } from '../support/scopeControls';
 
 const CASE_DURATION_MS = 3000;
 
@@ -44,7 +46,7 @@ test('the case resumes paused, without the time spent on the crash screen', asyn
 test('Title offers the case after "Back to title"', async () => {
   await failContextDuringCase();
   await pressButton('Back to title');
-  expect(screen.getByTestId('title-screen')).toBeOnTheScreen();
+  expect(screen.getByTestId('resume-prompt')).toBeOnTheScreen();
   await pressButton('Resume case');
   expectPausedCase();
 });
@@ -54,4 +56,24 @@ test('the case is still offered after a relaunch', async () => {
   unmount();
   await renderApp({ keyValueStore });
   expect(screen.getByTestId('resume-prompt')).toHaveTextContent(/00:03/);
+});
+
+test('a case that cannot be drawn can be abandoned, and a new one begun', async () => {
+  await failContextDuringCase();
+  await pressButton('Back to title');
+  await pressButton('Abandon case');
+  await pressButton('Start case');
+  await pressButton('Begin');
+  expect(screen.getByTestId('elapsed-time')).toHaveTextContent('00:00');
+});
+
+test('an error within a frame shows the crash screen', async () => {
+  const app = await startCase();
+  app.haptics.playContact.mockImplementation(() => {
+    throw new Error('playContact failed');
+  });
+  dragPad(0, 90);
+  pressHold('advance-button');
+  await app.advanceTime(CASE_DURATION_MS);
+  expect(screen.getByTestId('crash-screen')).toBeOnTheScreen();
 });
