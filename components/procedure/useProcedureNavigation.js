@@ -42,6 +42,13 @@ export default function useProcedureNavigation() {
       return undefined;
     }
     const timerHandle = clock.setTimer(() => leaveProcedure(navigation, session), REMOVAL_DELAY_MS);
-    return () => clock.clearTimer(timerHandle);
+    // Going back during the delay would skip Results.
+    const removeListener = navigation.addListener('beforeRemove', (event) => {
+      if (event.data.action.type === 'GO_BACK') event.preventDefault();
+    });
+    return () => {
+      clock.clearTimer(timerHandle);
+      removeListener();
+    };
   }, [clock, isOpen, navigation, procedure]);
 }

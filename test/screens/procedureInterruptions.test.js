@@ -35,6 +35,19 @@ async function pressTwice(testID) {
   await flushPromises();
 }
 
+async function goBack() {
+  act(() => screen.UNSAFE_getByType(ProcedureScreen).props.navigation.goBack());
+  await flushPromises();
+}
+
+async function withdrawAfterHit() {
+  const app = await startCase();
+  await steerToLesion(app);
+  await tapTool('forceps-button');
+  await holdUntil(app, 'withdraw-button', () => readRunStates(app).length > 0);
+  return app;
+}
+
 describe('pausing', () => {
   test.each(['pause-button', 'end-exam-button'])('%s stops the timer', async (testID) => {
     const app = await startCase();
@@ -68,8 +81,7 @@ describe('pausing', () => {
 
   test('going back opens the pause menu and keeps the case', async () => {
     const app = await startCase();
-    act(() => screen.UNSAFE_getByType(ProcedureScreen).props.navigation.goBack());
-    await flushPromises();
+    await goBack();
     expect(screen.getByTestId('pause-menu')).toBeOnTheScreen();
     expect(readRunStates(app)).toEqual([]);
   });
@@ -124,12 +136,16 @@ describe('leaving a case', () => {
   });
 
   test('withdrawing past the larynx after a hit says so, then opens Results', async () => {
-    const app = await startCase();
-    await steerToLesion(app);
-    await tapTool('forceps-button');
-    await holdUntil(app, 'withdraw-button', () => readRunStates(app).length > 0);
+    const app = await withdrawAfterHit();
     expect(screen.getByText('Scope out. The exam is over.')).toBeOnTheScreen();
 
+    await waitIdle(app, 2000);
+    expect(screen.getByTestId('total-score')).toBeOnTheScreen();
+  });
+
+  test('going back just after the withdrawal still opens Results', async () => {
+    const app = await withdrawAfterHit();
+    await goBack();
     await waitIdle(app, 2000);
     expect(screen.getByTestId('total-score')).toBeOnTheScreen();
   });
