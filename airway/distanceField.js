@@ -2,7 +2,7 @@
 // `spheres` are the optional solid spheres of a lesion.
 import { vec3 } from 'gl-matrix';
 
-import { computeGradient, deepest, measureLumen } from './lumen';
+import { computeGradient, lastLumenQuery, measureLumen } from './lumen';
 import { getNode } from './tree';
 
 const NORMAL_STEP_MM = 0.05;
@@ -50,7 +50,7 @@ export function castRay(origin, direction, maxDistanceMm, nodeId, spheres) {
     }
     if (clearanceMm < RAY_HIT_DISTANCE_MM) return travelledMm;
     if (travelledMm + clearanceMm >= maxDistanceMm) return maxDistanceMm;
-    node = deepest.tube.node;
+    node = lastLumenQuery.deepestTube.node;
     previousMm = travelledMm;
     previousClearanceMm = clearanceMm;
     travelledMm = Math.min(travelledMm + Math.max(clearanceMm, MIN_RAY_STEP_MM), maxDistanceMm);

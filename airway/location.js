@@ -1,5 +1,5 @@
 import { projectOnRoute } from './centerline';
-import { deepest, measureLumen } from './lumen';
+import { lastLumenQuery, measureLumen } from './lumen';
 import { getNode } from './tree';
 
 /**
@@ -8,7 +8,7 @@ import { getNode } from './tree';
  */
 export function locatePoint(point, nearNodeId) {
   measureLumen(point, getNode(nearNodeId).neighborTubes, false);
-  let routeNode = deepest.tube.node;
+  let routeNode = lastLumenQuery.deepestTube.node;
   const depthMm = projectOnRoute(routeNode.id, point);
   while (routeNode.parent && depthMm < routeNode.startDepthMm) routeNode = routeNode.parent;
   let node = routeNode;

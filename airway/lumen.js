@@ -5,7 +5,7 @@ import { vec3 } from 'gl-matrix';
 import { measureUpperAirway } from './larynx';
 import { toLarynxPoint } from './larynxFrame';
 import { smoothMax } from './smoothing';
-import { measureCapsule, measureTube, nearest } from './tubeDistance';
+import { lastCapsuleQuery, measureCapsule, measureTube } from './tubeDistance';
 
 const BLEND_BASE_MM = 0.3;
 const BLEND_PER_RADIUS = 0.11;
@@ -18,7 +18,7 @@ const LARYNX_RELIEF_MM = 0.2;
 const LARYNX_REACH_MM = 32;
 
 /** The tube whose lumen is deepest at the point of the last `measureLumen` call. */
-export const deepest = { tube: null };
+export const lastLumenQuery = { deepestTube: null };
 
 /** Smooth noise in about [-1, 1] with wavelengths of 6 to 20 mm. */
 function computeRelief(x, y, z) {
@@ -33,7 +33,7 @@ function measureTubes(tubes, x, y, z, relief) {
   let secondMm = -Infinity;
   let firstRadiusMm = 0;
   let secondRadiusMm = 0;
-  deepest.tube = null;
+  lastLumenQuery.deepestTube = null;
   for (let index = 0; index < tubes.length; index += 1) {
     const tube = tubes[index];
     if (measureCapsule(tube.bound, x, y, z) > firstMm - MAX_BLEND_MM) {
@@ -42,11 +42,11 @@ function measureTubes(tubes, x, y, z, relief) {
         secondMm = firstMm;
         secondRadiusMm = firstRadiusMm;
         firstMm = distanceMm;
-        firstRadiusMm = nearest.radiusMm;
-        deepest.tube = tube;
+        firstRadiusMm = lastCapsuleQuery.radiusMm;
+        lastLumenQuery.deepestTube = tube;
       } else if (distanceMm > secondMm) {
         secondMm = distanceMm;
-        secondRadiusMm = nearest.radiusMm;
+        secondRadiusMm = lastCapsuleQuery.radiusMm;
       }
     }
   }

@@ -41,6 +41,10 @@ export const isSegment = (nodeId) => getNode(nodeId).level === 'segmental';
 /** Whether `node` only continues its parent, under the same name. */
 export const isContinuation = (node) => node.labelEn === node.parent?.labelEn;
 
+/** Whether `nodeId` is one of the nodes that the distance field evaluates round `centerNodeId`. */
+export const isNeighbor = (centerNodeId, nodeId) =>
+  getNode(centerNodeId).neighbors.includes(getNode(nodeId));
+
 export function getNodeLabel(nodeId, language) {
   const { labelJa, labelEn } = getNode(nodeId);
   return language === 'ja' ? labelJa : labelEn;

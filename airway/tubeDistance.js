@@ -28,10 +28,10 @@ export function createCapsule(start, end) {
 }
 
 /** The result of the last `measureCapsule` or `measureTube` call, valid until the next. */
-export const nearest = { capsule: null, fraction: 0, radiusMm: 0 };
+export const lastCapsuleQuery = { fraction: 0, radiusMm: 0 };
 
 function flattenMembrane(distanceMm, { start, end }, offsetX, offsetY, offsetZ) {
-  const { fraction, radiusMm } = nearest;
+  const { fraction, radiusMm } = lastCapsuleQuery;
   const rest = 1 - fraction;
   const anteriorMm =
     offsetX * (start.up[0] * rest + end.up[0] * fraction) +
@@ -54,8 +54,8 @@ export function measureCapsule(capsule, x, y, z) {
   offsetY -= dy * fraction;
   offsetZ -= dz * fraction;
   const radiusMm = capsule.radiusMm + capsule.radiusChangeMm * fraction;
-  nearest.fraction = fraction;
-  nearest.radiusMm = radiusMm;
+  lastCapsuleQuery.fraction = fraction;
+  lastCapsuleQuery.radiusMm = radiusMm;
   const distanceMm =
     radiusMm - Math.sqrt(offsetX * offsetX + offsetY * offsetY + offsetZ * offsetZ);
   return capsule.hasMembrane
@@ -71,13 +71,12 @@ export function measureTube({ capsules }, x, y, z) {
     const distanceMm = measureCapsule(capsules[index], x, y, z);
     if (distanceMm > bestMm) {
       bestMm = distanceMm;
-      bestFraction = nearest.fraction;
-      bestRadiusMm = nearest.radiusMm;
-      nearest.capsule = capsules[index];
+      bestFraction = lastCapsuleQuery.fraction;
+      bestRadiusMm = lastCapsuleQuery.radiusMm;
     }
   }
-  nearest.fraction = bestFraction;
-  nearest.radiusMm = bestRadiusMm;
+  lastCapsuleQuery.fraction = bestFraction;
+  lastCapsuleQuery.radiusMm = bestRadiusMm;
   return bestMm;
 }
 

@@ -1,9 +1,8 @@
 import { createKey, RECORD_KINDS } from '../storage/keys';
 import { encodeRecord } from '../storage/records';
 import { encodeRunEntries } from '../storage/runEntries';
+import { MS_PER_MINUTE } from '../utils/units';
 import sampleRuns from './sampleRuns.json';
-
-const MINUTE_MS = 60000;
 
 const SETTINGS = { disclaimerAccepted: true, tutorialSeen: true };
 
@@ -18,7 +17,7 @@ const QUIZ_PROGRESS = {
 };
 
 function encodeSampleRun({ ageMinutes, run, replay }, nowMs) {
-  const createdAtMs = nowMs - ageMinutes * MINUTE_MS;
+  const createdAtMs = nowMs - ageMinutes * MS_PER_MINUTE;
   const createdAt = new Date(createdAtMs).toISOString();
   const endedAt = new Date(createdAtMs + run.elapsedMs).toISOString();
   return encodeRunEntries({ ...run, createdAt, endedAt }, replay, createdAtMs);

@@ -6,23 +6,23 @@ const LATE_FRAME_MS = 21;
 // A longer gap is a pause or a jump in time, not a slow frame.
 const MAX_FRAME_MS = 400;
 const LATE_FRACTION_TO_LOWER = 0.3;
-const PUNCTUAL_WINDOWS_TO_RAISE = 8;
+const ON_TIME_WINDOWS_TO_RAISE = 8;
 
 export function createResolutionController(viewSizePx) {
   const fullSizePx = Math.min(viewSizePx, MAX_SIZE_PX);
   let level = 0;
   let frameCount = 0;
   let lateFrameCount = 0;
-  let punctualWindowCount = 0;
-  let requiredWindowCount = PUNCTUAL_WINDOWS_TO_RAISE;
+  let onTimeWindowCount = 0;
+  let requiredWindowCount = ON_TIME_WINDOWS_TO_RAISE;
 
   function closeWindow() {
-    punctualWindowCount = lateFrameCount <= 1 ? punctualWindowCount + 1 : 0;
+    onTimeWindowCount = lateFrameCount <= 1 ? onTimeWindowCount + 1 : 0;
     if (lateFrameCount > LATE_FRACTION_TO_LOWER * frameCount) {
       level = Math.min(level + 1, SIZE_FACTORS.length - 1);
-    } else if (level > 0 && punctualWindowCount >= requiredWindowCount) {
+    } else if (level > 0 && onTimeWindowCount >= requiredWindowCount) {
       level -= 1;
-      punctualWindowCount = 0;
+      onTimeWindowCount = 0;
       // Each retry waits twice as long, so that a device at its limit does not oscillate.
       requiredWindowCount *= 2;
     }

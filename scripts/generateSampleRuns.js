@@ -53,13 +53,13 @@ function playProfile(profile, index) {
   const { seed, difficulty = 'basic', isGuided = false, segmentLimit = Infinity } = profile;
   const random = createRandom(index);
   const session = createTestSession({ id: `sample-${index + 1}`, seed, difficulty, isGuided });
-  const countSegments = () => getSegments().length - getMissedSegmentIds(session).length;
+  const countVisitedBronchi = () => getSegments().length - getMissedSegmentIds(session).length;
   let segmentCount = 0;
 
   function playFrame(_, instruction, frameMs) {
     obeyInstruction(session, instruction, frameMs);
-    if (countSegments() === segmentCount) return;
-    segmentCount = countSegments();
+    if (countVisitedBronchi() === segmentCount) return;
+    segmentCount = countVisitedBronchi();
     if (segmentCount <= (profile.extraDoseCount ?? 0)) giveMidazolam(session);
     waitFor(session, profile.pauseSeconds * 1000 * drawBetween(random, 0.5, 1.5));
     if (random() < profile.errorProbability) steerIntoWall(session);

@@ -1,6 +1,6 @@
 export const SPRAY_ML = 1;
 const ANAESTHESIA_DURATION_MS = 600000;
-export const MAX_ZONE_ML = 3;
+const MAX_ZONE_ML = 3;
 
 // `anaesthesia` maps each sprayed zone to { ml, lastSprayMs }.
 

@@ -1,7 +1,7 @@
 import { vec3 } from 'gl-matrix';
 
 import { castRay } from '../airway/distanceField';
-import { getNode } from '../airway/tree';
+import { isNeighbor } from '../airway/tree';
 import { toDegrees } from '../utils/math';
 import { MM_PER_CM } from '../utils/units';
 import { projectPoint } from './lens';
@@ -9,8 +9,8 @@ import { intersectSphere } from './lesion';
 import { getCamera } from './scope';
 import { getViewDirection } from './scopeOrientation';
 
-export const FORCEPS_REACH_CM = 2;
-export const HIT_DISTANCE_CM = 1;
+const FORCEPS_REACH_CM = 2;
+const HIT_DISTANCE_CM = 1;
 export const HIT_ANGLE_DEG = 15;
 
 /** Beyond this distance the tip's light is too dim to show a lesion. */
@@ -42,7 +42,7 @@ function intersectSpheres(origin, direction, spheres) {
 }
 
 /** Returns the point of `lesion` that the camera sees along `direction`, or null. */
-function findSeenPoint(camera, direction, lesion) {
+function castSightRay(camera, direction, lesion) {
   const distanceMm = intersectSpheres(camera.position, direction, lesion.spheres);
   if (distanceMm === Infinity) return null;
   const point = vec3.scaleAndAdd([], camera.position, direction, distanceMm);
@@ -76,10 +76,10 @@ function selectSightLines(origin, viewDirection, lesion) {
 
 /** Returns the visible point of `lesion` nearest the view axis, or null. */
 function findVisiblePoint(camera, viewDirection, lesion) {
-  const axialPoint = findSeenPoint(camera, viewDirection, lesion);
+  const axialPoint = castSightRay(camera, viewDirection, lesion);
   if (axialPoint) return axialPoint;
   for (const { direction } of selectSightLines(camera.position, viewDirection, lesion)) {
-    const point = findSeenPoint(camera, direction, lesion);
+    const point = castSightRay(camera, direction, lesion);
     if (point) return point;
   }
   return null;
@@ -88,7 +88,7 @@ function findVisiblePoint(camera, viewDirection, lesion) {
 function isWithinSightRange(scope, lesion) {
   return (
     vec3.distance(scope.position, lesion.center) <= LIGHT_RANGE_MM &&
-    getNode(scope.nodeId).neighbors.includes(getNode(lesion.nodeId))
+    isNeighbor(scope.nodeId, lesion.nodeId)
   );
 }
 

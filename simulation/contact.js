@@ -1,5 +1,5 @@
-export const CONTACT_DISTANCE_MM = 0.5;
-export const REARM_DISTANCE_MM = 0.8;
+const CONTACT_DISTANCE_MM = 0.5;
+const REARM_DISTANCE_MM = 0.8;
 
 /** Tells whether the wall stops a move that would change the clearance to `nextClearanceMm`. */
 export function isBlockedByWall(scope, nextClearanceMm) {

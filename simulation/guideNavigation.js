@@ -109,11 +109,11 @@ export function describeBiopsyApproach(session) {
   if (plan.hasArrived) return { key: 'takeBiopsy', control: 'forceps' };
   const isAtOpening =
     scope.nodeId === getNode(lesion.nodeId).parentId && plan.motion !== 'withdraw';
-  const isLastLeg = isAtOpening || isOnRoute(lesion.nodeId, scope.nodeId);
+  const isFinalApproach = isAtOpening || isOnRoute(lesion.nodeId, scope.nodeId);
   return describePlan(
     session,
     plan,
-    isLastLeg ? 'lesion' : selectRouteSubject(scope),
+    isFinalApproach ? 'lesion' : selectRouteSubject(scope),
     lesion.nodeId,
   );
 }

@@ -1,7 +1,7 @@
 import { getNodes } from '../airway/tree';
 
 /** Consecutive correct answers after which a bronchus counts as known. */
-export const KNOWN_STREAK = 2;
+const KNOWN_STREAK = 2;
 
 /** Trunks that exist only to order the basal segments. Learners are not asked to name them. */
 const UNASKED_NODE_IDS = ['R_BASAL_DISTAL', 'R_B9_10', 'L_B9_10'];

@@ -3,7 +3,7 @@ import { createRandom, shuffleItems } from '../utils/random';
 import { getMastery, getQuizNodeIds } from './quizProgress';
 
 export const QUESTION_COUNT = 10;
-export const CHOICE_COUNT = 4;
+const CHOICE_COUNT = 4;
 
 const WEIGHT_BY_MASTERY = { missed: 12, new: 3, learning: 2, known: 0.5 };
 /** Added to the tree distance, in edges, of a choice that is not of the answer's kind. */

@@ -1,7 +1,6 @@
 import { countSegments } from '../airway/tree';
 import { toWholeSeconds } from '../utils/units';
 import { getCoughLevel } from './cough';
-import { isLensBlurred } from './effects';
 import { isDesaturated } from './oxygenSaturation';
 import { canGiveDose, roundSedationLevel } from './sedation';
 import { getCoveredZones } from './sprayCoverage';
@@ -38,6 +37,5 @@ export function getReadouts(session) {
     biopsyCue: session.aim.cue,
     canWait: canSkipTime(session),
     isAdvanceBlocked: isDesaturated(session.oxygen),
-    isLensBlurred: isLensBlurred(session.effectState),
   };
 }

@@ -3,8 +3,6 @@ import { detectFindings } from './findings';
 import { measureInspection } from './inspection';
 import { reviewZones, sumSprayMl } from './zoneReview';
 
-export { FINDING_IDS } from './findings';
-
 const MAX_ADVICE_COUNT = 3;
 
 /** Returns the unscored debrief of a completed or abandoned run. */

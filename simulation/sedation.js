@@ -1,7 +1,7 @@
 import { clamp } from '../utils/math';
 
 export const DOSE_MG = 1;
-export const MAX_TOTAL_MG = 5;
+const MAX_TOTAL_MG = 5;
 const ONSET_DURATION_MS = 90000;
 export const SEDATED_LEVEL = 2;
 export const MAX_SEDATION_GAUGE = 5;

@@ -13,8 +13,6 @@ import {
 import { getViewDirection } from './scopeOrientation';
 import { computeSteering } from './steeringAim';
 
-export { computeSteering };
-
 // Advancing starts below the first error and continues up to the second. The gap keeps the advice
 // from flickering, and is small enough to leave a learner half a second to stop.
 const START_ERROR_DEG = 12;

@@ -8,7 +8,7 @@ import { IDLE_INPUT, stepSession } from './session';
 import { isSessionOver, promoteState } from './sessionState';
 import { getCoveredZones } from './sprayCoverage';
 
-export const WAIT_DURATION_MS = 30000;
+const WAIT_DURATION_MS = 30000;
 
 // Each tool returns the event that it recorded, or null when the rules refuse it.
 

@@ -21,7 +21,6 @@ export function createStorage(dependencies, { onUnreadable, onFailureChange }) {
     settings: createSingletonRepository(context, RECORD_KINDS.settings, settingsRecordSchema),
     quiz: createSingletonRepository(context, RECORD_KINDS.quiz, QUIZ_RECORD_SCHEMA),
     sessions: createSessionRepository(context),
-    retryFailedWrites: writeQueue.retryFailedJobs,
 
     listKeys: () =>
       keyValueStore.getAllKeys().catch(() => {

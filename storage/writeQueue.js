@@ -47,7 +47,6 @@ export function createWriteQueue({ clock, onFailureChange }) {
   function retryFailedJobs() {
     cancelRetry();
     failedSubjects.forEach((subject) => enqueueJob(subject, pendingJobs.get(subject)));
-    return tail;
   }
 
   /** Drops the pending jobs whose subject satisfies `predicate`. A running job still completes. */
@@ -58,5 +57,5 @@ export function createWriteQueue({ clock, onFailureChange }) {
     }
   }
 
-  return { enqueueJob, retryFailedJobs, discardJobs };
+  return { enqueueJob, discardJobs };
 }

@@ -1,7 +1,7 @@
 import { vec3 } from 'gl-matrix';
 
 import { getNode } from '../../airway/tree';
-import { computeSteering } from '../../simulation/steering';
+import { computeSteering } from '../../simulation/steeringAim';
 import { getHintSigns } from '../scope/controls/controlMapping';
 
 /** A tip that is lined up stays so up to this aiming error, so that the advice does not flicker. */

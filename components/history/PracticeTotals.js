@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { MS_PER_SECOND, SECONDS_PER_MINUTE } from '../../utils/units';
+import { MS_PER_MINUTE } from '../../utils/units';
 import StatCard from '../ui/StatCard';
 
 const MINUTES_PER_HOUR = 60;
@@ -10,7 +10,7 @@ const MINUTES_PER_HOUR = 60;
 export default function PracticeTotals({ summaries }) {
   const { t } = useTranslation();
   const totalMs = summaries.reduce((sum, summary) => sum + summary.elapsedMs, 0);
-  const totalMinutes = Math.round(totalMs / MS_PER_SECOND / SECONDS_PER_MINUTE);
+  const totalMinutes = Math.round(totalMs / MS_PER_MINUTE);
   const duration = {
     hours: Math.floor(totalMinutes / MINUTES_PER_HOUR),
     minutes: totalMinutes % MINUTES_PER_HOUR,

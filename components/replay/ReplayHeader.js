@@ -11,10 +11,10 @@ import ReplayReadouts from './ReplayReadouts';
 /** The title above the readouts. Where height is scarce, the readouts replace the title. */
 export default function ReplayHeader({ store, run, onBack }) {
   const { t } = useTranslation();
-  const { isCompact, isShort } = useLayout();
+  const { isDense } = useLayout();
   const subtitle = useRunSubtitle(run);
 
-  if (isCompact || isShort) {
+  if (isDense) {
     return (
       <View style={styles.row}>
         <BackButton onPress={onBack} />

@@ -15,8 +15,7 @@ const BUTTON_HEIGHT = 52;
 
 /** The map, status and playback controls. The smallest phones have no room for the map. */
 export default function ReplayPanel({ store, run }) {
-  const { isLandscape, isTablet, isCompact, isShort } = useLayout();
-  const isDense = isCompact || isShort;
+  const { isLandscape, isTablet, isCompact, isDense } = useLayout();
   const stackStyle = { gap: isDense ? spacing.xs : spacing.md };
   const mapWidths = isTablet ? MAP_WIDTHS.tablet : MAP_WIDTHS.phone;
   const map = !isCompact && (

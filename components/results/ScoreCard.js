@@ -37,14 +37,14 @@ function describeSubScores(run, zones, t) {
 /** The total of a completed `run` beside the parts that add up to it. */
 export default function ScoreCard({ run, zones }) {
   const { t } = useTranslation();
-  const { isCompact, isShort } = useLayout();
+  const { isCompact, isDense } = useLayout();
   const subScores = describeSubScores(run, zones, t);
   const sum = subScores.reduce((points, { field }) => points + run.result[field], 0);
 
   return (
     <Card
       testID="score-card"
-      style={[!isCompact && styles.stretched, (isCompact || isShort) && styles.compactCard]}
+      style={[!isCompact && styles.stretched, isDense && styles.compactCard]}
     >
       <RunMarks run={run} />
       <View style={[styles.row, isCompact && styles.compactRow]}>

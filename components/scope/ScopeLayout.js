@@ -22,7 +22,6 @@ export default function ScopeLayout({
   panel,
   tools = [],
   testID,
-  children,
   ...controlProps
 }) {
   const { width, height } = useLayout();
@@ -49,7 +48,6 @@ export default function ScopeLayout({
               <ScopeControls tools={tools} {...controlProps} />
             </>
           )}
-          {children}
         </View>
       </ScopeLayoutContext>
     </ColorScheme>

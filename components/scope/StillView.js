@@ -4,12 +4,12 @@ import { createScopeChannel } from '../../store/scopeChannel';
 import EndoscopeView from './EndoscopeView';
 
 /** One labelled frame from `scope`, which should be memoized. Other props go to `EndoscopeView`. */
-export default function StillView({ scope, lesion = null, testID = 'still-view', ...viewProps }) {
+export default function StillView({ scope, testID = 'still-view', ...viewProps }) {
   const channel = useMemo(() => {
     const stillChannel = createScopeChannel();
-    stillChannel.publish({ scope, timeMs: 0, lesion, effects: {} });
+    stillChannel.publish({ scope, timeMs: 0, lesion: null, effects: {} });
     return stillChannel;
-  }, [scope, lesion]);
+  }, [scope]);
 
   return <EndoscopeView channel={channel} testID={testID} {...viewProps} />;
 }

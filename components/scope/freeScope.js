@@ -29,13 +29,11 @@ export function createFreeScope(initialScope, initialLesion) {
   }
 
   function stepPlayback(deltaMs) {
-    const { tour, speed, onDone } = playback;
+    const { tour, speed } = playback;
     stepTour(tour, deltaMs * speed);
     scope = tour.scope;
     publishSnapshot();
-    if (!tour.isDone) return;
-    playback = null;
-    onDone?.();
+    if (tour.isDone) playback = null;
   }
 
   publishSnapshot();
@@ -48,9 +46,9 @@ export function createFreeScope(initialScope, initialLesion) {
       lesion = nextLesion;
       publishSnapshot();
     },
-    playTour(tour, { speed = 1, onDone } = {}) {
+    playTour(tour, { speed = 1 } = {}) {
       setScope(tour.scope);
-      playback = { tour, speed, onDone };
+      playback = { tour, speed };
     },
     stopTour() {
       playback = null;

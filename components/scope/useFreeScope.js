@@ -12,8 +12,8 @@ const readStatus = (freeScope) => ({
 
 /**
  * A scope without a patient, for exploration, the quiz and the tutorial. `onStep(scope, outcome)`
- * runs after each frame that the learner controls. `playTour(tour, { speed, onDone })` calls
- * `onDone` only if the tour reaches its end: any input, `stopTour` or `setScope` cancels it.
+ * runs after each frame that the learner controls. Any input, `stopTour` or `setScope` cancels a
+ * tour of `playTour(tour, { speed })`.
  */
 export default function useFreeScope({
   createInitialScope,

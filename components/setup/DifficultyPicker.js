@@ -12,10 +12,10 @@ const PHONE_IMAGE_SIZE = 72;
 const COMPACT_IMAGE_SIZE = 52;
 const TABLET_IMAGE_HEIGHT_FRACTIONS = { portrait: 0.24, landscape: 0.18 };
 
-function getImageSize({ height, isCompact, isLandscape, isShort, isTablet }) {
+function getImageSize({ height, isLandscape, isTablet, isDense }) {
   const orientation = isLandscape ? 'landscape' : 'portrait';
   if (isTablet) return Math.round(height * TABLET_IMAGE_HEIGHT_FRACTIONS[orientation]);
-  return isCompact || isShort ? COMPACT_IMAGE_SIZE : PHONE_IMAGE_SIZE;
+  return isDense ? COMPACT_IMAGE_SIZE : PHONE_IMAGE_SIZE;
 }
 
 export default function DifficultyPicker({ value, onChange }) {

@@ -16,9 +16,8 @@ const MAX_PICTURE_SIZE = { phone: 300, tablet: 480 };
 export default function TitleHero() {
   const { t } = useTranslation();
   const colors = useColors();
-  const { isCompact, isShort, isTablet } = useLayout();
+  const { isTablet, isDense } = useLayout();
   const [area, handleAreaLayout] = useMeasuredSize();
-  const isDense = isCompact || isShort;
   const regularVariant = isTablet ? 'displayLarge' : 'display';
 
   return (

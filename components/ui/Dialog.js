@@ -20,8 +20,7 @@ export default function Dialog({ isVisible, ...panelProps }) {
 function DialogPanel({ title, message, icon, tone, actions = [], onDismiss, testID, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { isShort, isCompact } = useLayout();
-  const isDense = isShort || isCompact;
+  const { isShort, isDense } = useLayout();
   const padding = isDense ? spacing.lg : spacing.xl;
   const frame = {
     justifyContent: 'center',

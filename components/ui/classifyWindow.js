@@ -6,11 +6,14 @@ const COMPACT_BREAKPOINT = 700;
 export function classifyWindow(width, height) {
   const isLandscape = width > height;
   const isTablet = Math.min(width, height) >= TABLET_BREAKPOINT;
+  const isCompact = Math.max(width, height) < COMPACT_BREAKPOINT;
+  const isShort = isLandscape && height < COMPACT_BREAKPOINT;
   return {
     isLandscape,
     isTablet,
-    isCompact: Math.max(width, height) < COMPACT_BREAKPOINT,
+    isCompact,
+    isShort,
     isWide: isLandscape || isTablet,
-    isShort: isLandscape && height < COMPACT_BREAKPOINT,
+    isDense: isCompact || isShort,
   };
 }

@@ -80,9 +80,9 @@ function isFree(placement, { halfSize, boxes, outlines, slack }) {
 }
 
 /**
- * Returns the first free placement of the label of `sighting` (`{ item, outline }`), trying each of `turnsRad`
- * from `startAngleRad`, or null. `space` holds `halfSize` , the `boxes` and `outlines` to avoid,
- * and the `slack` in points that must stay free around the label.
+ * Returns the first free placement of the label of `sighting` (`{ item, outline }`), trying each of
+ * `turnsRad` from `startAngleRad`, or null. `space` holds `halfSize`, the `boxes` and `outlines` to
+ * avoid, and the `slack` in points that must stay free around the label.
  */
 export function findPlacement(sighting, startAngleRad, turnsRad, space) {
   for (let index = 0; index < turnsRad.length; index += 1) {

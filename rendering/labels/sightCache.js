@@ -36,10 +36,11 @@ export function createSightCache() {
       if (isDue(entries.get(target.id), distanceMm)) {
         const { position, nodeId } = frame.camera;
         const spheres = target.kind === 'lesion' ? undefined : frame.lesion?.spheres;
-        const canSee = (point) => hasLineOfSight(position, point, nodeId, spheres);
-        // The next openings are named at a glimpse, and those beyond only when wholly in view.
+        const isPointInSight = (point) => hasLineOfSight(position, point, nodeId, spheres);
+        // The next openings are named once any sight point is clear, and those beyond only when wholly in view.
         const { sightPoints, generation } = target;
-        const isInSight = generation === 1 ? sightPoints.some(canSee) : sightPoints.every(canSee);
+        const isInSight =
+          generation === 1 ? sightPoints.some(isPointInSight) : sightPoints.every(isPointInSight);
         entries.set(target.id, { position: [...position], isInSight });
         hasCastThisFrame = true;
       }

@@ -4,7 +4,7 @@ import { computeEllipseAxes, projectOutline } from './outline';
 /** By generation: an opening is labelled within this many of its radii, where it is lit. */
 const MAX_DISTANCE_RADII = { 1: 11, 2: 8.5 };
 /** A second-generation opening is labelled only if it is this round, and this wide for its label. */
-const PLAIN_VIEW = { minRoundness: 0.6, minWidthPerLabelWidth: 1 };
+const SECOND_GENERATION_LIMITS = { minRoundness: 0.6, minWidthPerLabelWidth: 1 };
 /** These limits are relaxed by this factor for a label on screen, so that it does not flicker. */
 const HYSTERESIS = 1.12;
 /** A ring is drawn while its centre is within this image radius; the image edge is at 1. */
@@ -17,11 +17,11 @@ function isWithinRange({ target, hasRing }, { x, y, distanceMm, isInView }, tole
   return isInView && distanceMm <= maxDistanceMm;
 }
 
-function isPlainlyVisible(outline, labelSize, tolerance) {
+function isLargeAndRound(outline, labelSize, tolerance) {
   const { majorRadius, minorRadius } = computeEllipseAxes(outline);
   return (
-    minorRadius * tolerance >= PLAIN_VIEW.minRoundness * majorRadius &&
-    2 * minorRadius * tolerance >= PLAIN_VIEW.minWidthPerLabelWidth * labelSize.width
+    minorRadius * tolerance >= SECOND_GENERATION_LIMITS.minRoundness * majorRadius &&
+    2 * minorRadius * tolerance >= SECOND_GENERATION_LIMITS.minWidthPerLabelWidth * labelSize.width
   );
 }
 
@@ -36,7 +36,7 @@ export function findSighting(item, isShown, { camera, halfSize, sightCache }) {
   if (!isWithinRange(item, projection, tolerance)) return null;
   const outline = projectOutline(camera, target, projection, halfSize);
   if (!outline) return null;
-  if (target.generation === 2 && !isPlainlyVisible(outline, size, tolerance)) return null;
+  if (target.generation === 2 && !isLargeAndRound(outline, size, tolerance)) return null;
   if (!sightCache.isInSight(target, projection.distanceMm)) return null;
   return { item, outline, isInView: projection.isInView };
 }

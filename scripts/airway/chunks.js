@@ -16,7 +16,7 @@ const MIN_RAY_STEP_MM = 0.35;
 const RAY_TOLERANCE_MM = 0.25;
 const SEED = 5;
 
-const liftFromWall = ({ position, normal }) =>
+const offsetFromWall = ({ position, normal }) =>
   vec3.scaleAndAdd([], position, normal, WALL_OFFSET_MM);
 
 /** Groups triangles by airway and depth. Each chunk lists its `indices` and adjacent chunks. */
@@ -25,12 +25,12 @@ export function splitIntoChunks(vertices, indices) {
   const chunksByVertex = vertices.map(() => new Set());
   for (let offset = 0; offset < indices.length; offset += 3) {
     const { tube, depthMm } = vertices[indices[offset]];
-    const owner = tube.subsegment ?? tube;
+    const rootTube = tube.subsegment ?? tube;
     const section = tube.subsegment
-      ? Number(tube !== owner)
+      ? Number(tube !== rootTube)
       : Math.floor((depthMm - tube.node.startDepthMm) / CHUNK_LENGTH_MM);
-    if (!chunksByTube.has(owner)) chunksByTube.set(owner, new Map());
-    const sections = chunksByTube.get(owner);
+    if (!chunksByTube.has(rootTube)) chunksByTube.set(rootTube, new Map());
+    const sections = chunksByTube.get(rootTube);
     if (!sections.has(section))
       sections.set(section, { depthMm, indices: [], adjacent: new Set() });
     for (const vertexIndex of indices.subarray(offset, offset + 3)) {
@@ -60,7 +60,7 @@ export function describeChunk(vertices, { indices }) {
 }
 
 function isVertexVisible(measure, vertex, to) {
-  const from = liftFromWall(vertex);
+  const from = offsetFromWall(vertex);
   const lengthMm = vec3.distance(from, to);
   if (lengthMm > LIGHT_REACH_RADII * vertex.radiusMm) return false;
   const point = [0, 0, 0];
@@ -77,7 +77,7 @@ function isVertexVisible(measure, vertex, to) {
 export function findVisibleChunks(field, vertices, chunks) {
   const random = createRandom(SEED);
   const nodeIds = vertices.map((vertex) =>
-    vertex.pastEndMm > 1 ? null : locatePoint(liftFromWall(vertex), vertex.tube.node.id).nodeId,
+    vertex.pastEndMm > 1 ? null : locatePoint(offsetFromWall(vertex), vertex.tube.node.id).nodeId,
   );
   const targetsByChunk = new Map(
     chunks.map((chunk) => [
@@ -89,7 +89,9 @@ export function findVisibleChunks(field, vertices, chunks) {
   );
 
   function findForNode(node) {
-    const wallPoints = vertices.filter((_, index) => nodeIds[index] === node.id).map(liftFromWall);
+    const wallPoints = vertices
+      .filter((_, index) => nodeIds[index] === node.id)
+      .map(offsetFromWall);
     const viewpoints = [
       ...[node.entranceDepthMm, node.forkDepthMm].map(
         (depthMm) => sampleRoute(node.id, depthMm).position,

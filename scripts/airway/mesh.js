@@ -1,7 +1,7 @@
 import { vec3 } from 'gl-matrix';
 import { MeshoptEncoder, MeshoptSimplifier } from 'meshoptimizer';
 
-import { computeGradient, deepest } from '../../airway/lumen';
+import { computeGradient, lastLumenQuery } from '../../airway/lumen';
 import { getNode } from '../../airway/tree';
 import {
   ADDUCTION_RANGE_MM,
@@ -63,7 +63,7 @@ async function simplifySurface(field, { positions, indices }) {
   for (let index = 0; index < positions.length / 3; index += 1) {
     const position = getPosition(positions, index);
     const normal = computeGradient(field.measure, position, CELL_SIZE_MM / 2);
-    normals.set(vec3.scale(normal, normal, getDetailWeight(deepest.tube)), 3 * index);
+    normals.set(vec3.scale(normal, normal, getDetailWeight(lastLumenQuery.deepestTube)), 3 * index);
   }
   await MeshoptSimplifier.ready;
   const weights = Array(3).fill(NORMAL_WEIGHT);

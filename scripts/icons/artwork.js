@@ -20,7 +20,7 @@ const BRONCHI = [
   { path: 'M 184 100 C 186 130 176 158 160 180', width: 24 },
 ];
 
-const mirror = (shapes) => `${shapes}<g transform="scale(-1 1)">${shapes}</g>`;
+const addMirrorImage = (shapes) => `${shapes}<g transform="scale(-1 1)">${shapes}</g>`;
 
 function drawOctagon(fill, stroke) {
   const far = MARK_RADIUS - RIM_WIDTH / 2;
@@ -35,10 +35,10 @@ function drawStrokes(strokes, color, extraWidth = 0) {
   const paths = strokes.map(
     ({ path, width }) => `<path d="${path}" stroke-width="${width + extraWidth}"/>`,
   );
-  return `<g fill="none" stroke="${color}" stroke-linecap="round">${mirror(paths.join(''))}</g>`;
+  return `<g fill="none" stroke="${color}" stroke-linecap="round">${addMirrorImage(paths.join(''))}</g>`;
 }
 
-const drawLungs = (fill) => mirror(`<path d="${LUNG_PATH}" fill="${fill}"/>`);
+const drawLungs = (fill) => addMirrorImage(`<path d="${LUNG_PATH}" fill="${fill}"/>`);
 
 function drawColorMark(rimColor) {
   return [
@@ -70,12 +70,12 @@ function createSvg({ hasBackground = false, mark = '', markFraction = 1 }) {
   const center = CANVAS_SIZE / 2;
   const scale = (center * markFraction) / MARK_RADIUS;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${CANVAS_SIZE}" height="${CANVAS_SIZE}">
-    <linearGradient id="ground" x2="1" y2="1">${drawStops(primaryGradient)}</linearGradient>
+    <linearGradient id="background" x2="1" y2="1">${drawStops(primaryGradient)}</linearGradient>
     <linearGradient id="mucosa" x2="0.4" y2="1">${drawStops(MUCOSA_GRADIENT)}</linearGradient>
     <radialGradient id="lumen" r="0.6">
       ${drawStops([scopeColors.primaryTint, scopeColors.background])}
     </radialGradient>
-    ${hasBackground ? '<rect width="100%" height="100%" fill="url(#ground)"/>' : ''}
+    ${hasBackground ? '<rect width="100%" height="100%" fill="url(#background)"/>' : ''}
     <g transform="translate(${center} ${center}) scale(${scale})">${mark}</g>
   </svg>`;
 }

@@ -9,7 +9,7 @@ test('a large view renders about one megapixel', () => {
   expect(createResolutionController(2048).getSize()).toBe(1024);
 });
 
-test('punctual frames keep the full size', () => {
+test('on-time frames keep the full size', () => {
   expect(recordFrames(createResolutionController(900), 600, 16.7)).toBe(900);
 });
 
@@ -21,7 +21,7 @@ test('the size never falls below about half', () => {
   expect(recordFrames(createResolutionController(900), 6000, 100)).toBeGreaterThan(400);
 });
 
-test('the size recovers after frames are punctual again', () => {
+test('the size recovers after frames are on time again', () => {
   const controller = createResolutionController(900);
   recordFrames(controller, 45, 33);
   expect(recordFrames(controller, 600, 16.7)).toBe(900);

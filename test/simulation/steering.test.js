@@ -1,7 +1,8 @@
 import { getNode, getSegments } from '../../airway/tree';
 import { unprojectPoint } from '../../simulation/lens';
 import { createScope, createScopeAt, getCamera, stepScope } from '../../simulation/scope';
-import { computeSteering, planMove } from '../../simulation/steering';
+import { planMove } from '../../simulation/steering';
+import { computeSteering } from '../../simulation/steeringAim';
 import { createViewpointScope } from '../../simulation/viewpoint';
 import { toRadians } from '../../utils/math';
 import { createInputFromPlan, driveToNode, holdMotion } from '../support/operator';

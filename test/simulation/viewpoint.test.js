@@ -2,7 +2,7 @@ import { computeWallDistance, hasLineOfSight } from '../../airway/distanceField'
 import { getNode, getNodes, isOnRoute } from '../../airway/tree';
 import { projectPoint } from '../../simulation/lens';
 import { getCamera, stepScope } from '../../simulation/scope';
-import { computeSteering } from '../../simulation/steering';
+import { computeSteering } from '../../simulation/steeringAim';
 import {
   createViewpointScope,
   getSteeringHint,

@@ -18,8 +18,9 @@ export function wrapList(list, fontSize, maxWidth) {
   const lines = [];
   for (const item of list.match(LIST_ITEM_PATTERN) ?? []) {
     const lastIndex = lines.length - 1;
-    const fits = lastIndex >= 0 && countLines(lines[lastIndex] + item, fontSize, maxWidth) === 1;
-    if (fits) lines[lastIndex] += item;
+    const canJoinLastLine =
+      lastIndex >= 0 && countLines(lines[lastIndex] + item, fontSize, maxWidth) === 1;
+    if (canJoinLastLine) lines[lastIndex] += item;
     else lines.push(item.trim());
   }
   return lines;

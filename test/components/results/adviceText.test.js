@@ -4,7 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import useAnatomyNames from '../../../components/anatomy/useAnatomyNames';
 import { describeCleanRun, describeFinding } from '../../../components/results/adviceText';
 import { createI18n, LANGUAGES } from '../../../locales/i18n';
-import { FINDING_IDS } from '../../../simulation/review';
+import { FINDING_IDS } from '../../../simulation/findings';
 
 const SAMPLE_PARAMS = {
   oversedation: { minSpO2: 85 },

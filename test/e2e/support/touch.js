@@ -61,12 +61,6 @@ export async function createTouchscreen(page) {
     ]);
   }
 
-  async function holdControl(testID, durationMs) {
-    const finger = await pressControl(testID);
-    await page.waitForTimeout(durationMs);
-    await finger.lift();
-  }
-
   async function dragThrough([start, ...points]) {
     const finger = await pressAt({ x: start.x - ACTIVATION_MOVE_PT, y: start.y });
     for (const point of [start, ...points]) await finger.moveTo(point);
@@ -115,7 +109,7 @@ export async function createTouchscreen(page) {
     );
   }
 
-  return { pressAt, pressControl, tapControl, holdControl, dragRing, dragPad, dragView };
+  return { pressAt, pressControl, tapControl, dragRing, dragPad, dragView };
 }
 
 /** Returns the angles that the pad and the ring display, in whole degrees. */
