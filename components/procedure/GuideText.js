@@ -25,7 +25,7 @@ export default function GuideText() {
 
   return (
     <AppText testID="guide-instruction" {...messageProps} color={scopeColors.primaryText}>
-      <AppText variant={messageProps.variant} isSecondary>
+      <AppText variant={messageProps.variant} style={messageProps.style} isSecondary>
         {t('procedure.guideStep', { stepNumber, stepCount })}
         {isStacked ? '\n' : ' · '}
       </AppText>

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
 
 import { getNode } from '../../airway/tree';
 import {
@@ -21,6 +21,17 @@ describe('an unguided case', () => {
     expect(screen.getByTestId('case-brief')).toHaveTextContent(`in the ${sideName} lung`, {
       exact: false,
     });
+  });
+
+  test('enlarged status text has no fixed line height, which a phone cannot shrink', async () => {
+    const window = Dimensions.get('window');
+    Dimensions.set({ window: { ...window, fontScale: 1.3 } });
+    await startCase();
+    const { style, adjustsFontSizeToFit } = screen.getByTestId('case-brief').props;
+    act(() => Dimensions.set({ window }));
+
+    expect(adjustsFontSizeToFit).toBe(true);
+    expect(StyleSheet.flatten(style).lineHeight).toBeUndefined();
   });
 
   test('the spray tool is for the throat before insertion, then names its zones', async () => {

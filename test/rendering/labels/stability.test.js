@@ -23,6 +23,18 @@ test('labels stay where they are while the scope rests', () => {
   expect(laterLayouts.at(-1).labels.R_B2.y).toBeCloseTo(labels.R_B2.y, 6);
 });
 
+// Reanimated caches an object that it has sent to the UI thread, and freezes it in development.
+test('a later frame leaves an earlier layout unchanged', () => {
+  const layOutFrame = createLabelView({ highlightedNodeId: 'R_B1' });
+  const scope = createUpperLobeScope();
+  const { labels, rings, anterior } = layOutFrame(scope);
+  const expectedJson = JSON.stringify({ labels, rings, anterior });
+  steerScope(scope, 5, 0);
+  layOutFrame(scope);
+
+  expect(JSON.stringify({ labels, rings, anterior })).toBe(expectedJson);
+});
+
 test('a label travels in small steps through a full rotation', () => {
   const layOutFrame = createLabelView();
   const scope = createUpperLobeScope();
