@@ -1,6 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-const LOGIC_DIRECTORIES = '{airway,assets,locales,rendering,simulation,storage,utils}';
+const LOGIC_DIRECTORIES =
+  '{airway,assets,constants,dev,locales,navigation,plugins,rendering,simulation,storage,utils}';
 const APP_DIRECTORIES = '{acceptance,components,screens,store}';
 
 const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressElement } from '../support/historyControls';
+import { pressElement } from '../support/buttons';
 import { renderApp } from '../support/renderApp';
 
 const JAPANESE_TEXT = /[\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Han}]/u;

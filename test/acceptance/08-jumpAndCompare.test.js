@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openExploration } from '../support/anatomyControls';
-import { pressElement } from '../support/historyControls';
+import { pressElement } from '../support/buttons';
 
 test('Jump to Left B1+2 shows its label, and Compare shows three segments against two', async () => {
   await openExploration();

@@ -1,12 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
-import {
-  getChartPoints,
-  getRowLabels,
-  pressButton,
-  renderHistory,
-} from '../support/historyControls';
+import { pressByName } from '../support/buttons';
+import { getChartPoints, getRowLabels, renderHistory } from '../support/historyControls';
 import { flushPromises } from '../support/renderApp';
 import { createRunEntries } from '../support/storedRuns';
 
@@ -34,9 +30,9 @@ test('swiping one of three runs away and confirming leaves two and updates the c
   expect(screen.getByText('40 higher')).toBeOnTheScreen();
 
   await swipeRow(0);
-  await pressButton('Delete');
+  await pressByName('Delete');
   expect(screen.getByText('Delete this run?')).toBeOnTheScreen();
-  await pressButton('Delete');
+  await pressByName('Delete');
 
   const expectedLabels = [expect.stringContaining('Score 70'), expect.stringContaining('Score 50')];
   expect(getRowLabels()).toEqual(expectedLabels);

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressByTestId } from '../support/buttons';
 import {
   getDrawnSnapshot,
   getReadout,
-  pressButton,
   startCase,
   steerToNode,
   tapTool,
@@ -41,7 +41,7 @@ test('after a kill, the resume prompt restores the position, timer and counters'
 
   await renderApp({ entries });
   expect(screen.getByText('Resume your case?')).toBeOnTheScreen();
-  await pressButton('accept-resume-button');
+  await pressByTestId('accept-resume-button');
 
   expect(readProcedure()).toEqual(expected);
   expect(getReadout('contact-count')).toHaveTextContent('1');

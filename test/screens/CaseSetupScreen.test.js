@@ -1,24 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { RECORD_KINDS } from '../../storage/keys';
-import { pressElement } from '../support/historyControls';
-import { flushPromises, renderApp } from '../support/renderApp';
+import { pressByTestId, pressTwice } from '../support/buttons';
+import { renderApp } from '../support/renderApp';
 import { createRunEntries } from '../support/storedRuns';
 
 const getSwitch = (name) => screen.getByRole('switch', { name });
 
-const pressControl = (testID) => pressElement(screen.getByTestId(testID));
-
 async function openCaseSetup(options) {
   const app = await renderApp(options);
-  await pressControl('start-case-button');
+  await pressByTestId('start-case-button');
   return app;
-}
-
-function readAutosaves(keyValueStore) {
-  return Object.entries(keyValueStore.getEntries())
-    .filter(([key]) => key.startsWith(RECORD_KINDS.autosave))
-    .map(([, text]) => JSON.parse(text).data);
 }
 
 test('a first case is Basic and guided', async () => {
@@ -48,13 +40,13 @@ test('the guide stays on after an abandoned run', async () => {
 
 test('Begin starts a case with the chosen options', async () => {
   const { keyValueStore } = await openCaseSetup({ seed: 7 });
-  await pressControl('difficulty-standard');
-  await pressControl('labels-toggle');
-  await pressControl('guide-toggle');
-  await pressControl('begin-button');
+  await pressByTestId('difficulty-standard');
+  await pressByTestId('labels-toggle');
+  await pressByTestId('guide-toggle');
+  await pressByTestId('begin-button');
 
   expect(screen.getByTestId('endoscope-view')).toBeOnTheScreen();
-  expect(readAutosaves(keyValueStore)).toMatchObject([
+  expect(keyValueStore.readRecords(RECORD_KINDS.autosave)).toMatchObject([
     {
       case: { seed: 7, difficulty: 'standard' },
       state: 'pre_sedation',
@@ -64,16 +56,13 @@ test('Begin starts a case with the chosen options', async () => {
   ]);
 });
 
-test('a double tap on Begin starts one case', async () => {
+test('a double tap on Begin starts one running case', async () => {
   const createSeed = jest.fn(() => 1);
   const { keyValueStore } = await openCaseSetup({ createSeed });
-  const beginButton = screen.getByTestId('begin-button');
-  act(() => {
-    fireEvent.press(beginButton);
-    fireEvent.press(beginButton);
-  });
-  await flushPromises();
+
+  await pressTwice('begin-button');
 
   expect(createSeed).toHaveBeenCalledTimes(1);
-  expect(readAutosaves(keyValueStore)).toHaveLength(1);
+  expect(keyValueStore.readRecords(RECORD_KINDS.autosave)).toHaveLength(1);
+  expect(screen.queryByTestId('pause-menu')).toBeNull();
 });

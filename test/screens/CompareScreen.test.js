@@ -3,10 +3,10 @@ import { screen, within } from '@testing-library/react-native';
 import {
   jumpToNode,
   openExploration,
-  pressByTestId,
   readScope,
   tapDiagramBranch,
 } from '../support/anatomyControls';
+import { pressByTestId } from '../support/buttons';
 
 async function openCompare() {
   await openExploration();

@@ -7,23 +7,18 @@ import { createViewpointScope } from '../../simulation/viewpoint';
 import {
   jumpToNode,
   openExploration,
-  pressByTestId,
   readScope,
   tapDiagramBranch,
 } from '../support/anatomyControls';
-import { dragRing, pressHold, releaseHold, tapControl } from '../support/scopeControls';
+import { pressByTestId } from '../support/buttons';
+import { holdFor } from '../support/procedureDriver';
+import { dragRing, tapControl } from '../support/scopeControls';
 
 const FRAME_MS = 100;
 const TOUR_TIMEOUT_MS = 20000;
 
 const getHeading = () => screen.getByTestId('current-node');
 const getImageUp = () => vec3.transformQuat([], [0, 1, 0], getCamera(readScope()).orientation);
-
-async function holdFor(app, testID, durationMs) {
-  pressHold(testID);
-  await app.advanceTime(durationMs, FRAME_MS);
-  releaseHold(testID);
-}
 
 test('opens at the carina with its openings labelled, even when labels are off by default', async () => {
   await openExploration({ settings: { labelsDefault: false } });

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { decodeAirwayAssetSlice } from '../../rendering/airwayAssets';
-import { pressButton } from '../support/historyControls';
+import { pressByName } from '../support/buttons';
 import { renderApp } from '../support/renderApp';
 import { createRunEntries } from '../support/storedRuns';
 
@@ -12,7 +12,7 @@ test('the disclaimer covers the menu until it is accepted', async () => {
   fireEvent.press(screen.getByTestId('overlay-scrim'));
   expect(screen.queryByRole('button', { name: 'Start case' })).toBeNull();
 
-  await pressButton('Understood');
+  await pressByName('Understood');
   expect(screen.getByRole('button', { name: 'Start case' })).toBeOnTheScreen();
 });
 
@@ -29,7 +29,7 @@ test.each([
   ['Settings', 'Settings'],
 ])('"%s" opens the screen headed "%s"', async (buttonName, expectedHeading) => {
   await renderApp();
-  await pressButton(buttonName);
+  await pressByName(buttonName);
   expect(screen.getByRole('header', { name: expectedHeading })).toBeOnTheScreen();
 });
 

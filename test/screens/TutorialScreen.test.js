@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  getReadout,
-  holdFor,
-  pressButton,
-  startCase,
-  tapTool,
-  waitIdle,
-} from '../support/procedureDriver';
+import { pressByTestId } from '../support/buttons';
+import { getReadout, holdFor, startCase, tapTool, waitIdle } from '../support/procedureDriver';
 import { renderApp } from '../support/renderApp';
 import { dragPad, dragRing, tapControl } from '../support/scopeControls';
 
@@ -42,29 +36,29 @@ test('each step completes when its control is used', async () => {
 test('the timer of the first case starts only after the tutorial', async () => {
   const app = await startFirstCase();
   await waitIdle(app, 20000);
-  await pressButton('close-tutorial-button');
+  await pressByTestId('close-tutorial-button');
   await waitIdle(app, 1000);
   expect(getReadout('elapsed-time')).toHaveTextContent('00:01');
 });
 
 test('a skipped tutorial does not open again', async () => {
   const { keyValueStore, unmount } = await startFirstCase();
-  await pressButton('close-tutorial-button');
+  await pressByTestId('close-tutorial-button');
   unmount();
 
   await renderApp({ keyValueStore });
-  await pressButton('accept-resume-button');
+  await pressByTestId('accept-resume-button');
   expect(screen.getByTestId('pause-menu')).toBeOnTheScreen();
 });
 
 test('a replay from the pause menu returns to the paused case', async () => {
   const app = await startCase();
   await tapTool('pause-button');
-  await pressButton('tutorial-button');
+  await pressByTestId('tutorial-button');
   await waitIdle(app, 5000);
   expectStep('Bend the tip');
 
-  await pressButton('close-tutorial-button');
+  await pressByTestId('close-tutorial-button');
   expect(screen.getByTestId('pause-menu')).toBeOnTheScreen();
   expect(getReadout('elapsed-time')).toHaveTextContent('00:00');
 });

@@ -1,16 +1,14 @@
 import { getReadouts } from '../../simulation/readouts';
 import {
-  createTestSession,
+  createSessionIn,
   driveIntoWall,
-  driveToNode,
   getLastEvent,
   holdMotion,
   waitFor,
 } from '../support/learner';
 
 function createSessionAtWall() {
-  const session = createTestSession();
-  driveToNode(session, 'CARINA');
+  const session = createSessionIn('CARINA');
   waitFor(session, 20000);
   driveIntoWall(session);
   return session;

@@ -2,13 +2,18 @@ import { getNode } from '../../airway/tree';
 import { getCoughLevel, raiseCough } from '../../simulation/cough';
 import { applyCoughReflex } from '../../simulation/coughReflex';
 import { filterEvents } from '../../simulation/events';
-import { createTestSession, driveToNode, giveDoses, holdMotion, waitFor } from '../support/learner';
+import {
+  createSessionIn,
+  createTestSession,
+  giveDoses,
+  holdMotion,
+  waitFor,
+} from '../support/learner';
 
 const SETTLE_MS = 20000;
 
-function createSessionIn(nodeId) {
-  const session = createTestSession();
-  driveToNode(session, nodeId);
+function createSettledSession(nodeId) {
+  const session = createSessionIn(nodeId);
   waitFor(session, SETTLE_MS);
   return session;
 }
@@ -53,25 +58,25 @@ describe('push-back', () => {
     [69, 0],
     [70, 5],
   ])('at %d moves the tip back %d mm', (level, expectedMm) => {
-    expect(provokeCough(createSessionIn('R_INTERMEDIUS'), level)).toBeCloseTo(expectedMm);
+    expect(provokeCough(createSettledSession('R_INTERMEDIUS'), level)).toBeCloseTo(expectedMm);
   });
 
   test('does not fire again while the cough stays at 60 or more', () => {
-    const session = createSessionIn('R_INTERMEDIUS');
+    const session = createSettledSession('R_INTERMEDIUS');
     provokeCough(session, 70);
     waitFor(session, 2000);
     expect(provokeCough(session, 10)).toBe(0);
   });
 
   test('fires again after the cough has fallen below 60', () => {
-    const session = createSessionIn('R_INTERMEDIUS');
+    const session = createSettledSession('R_INTERMEDIUS');
     provokeCough(session, 70);
     waitFor(session, 2100);
     expect(provokeCough(session, 25)).toBeCloseTo(5);
   });
 
   test('never moves the tip out through the larynx', () => {
-    const session = createSessionIn('TRACHEA');
+    const session = createSettledSession('TRACHEA');
     provokeCough(session, 70);
     expect(session.scope.nodeId).toBe('TRACHEA');
   });
@@ -79,20 +84,20 @@ describe('push-back', () => {
 
 describe('expulsion', () => {
   test('moves the tip to 2 cm above the carina', () => {
-    const session = createSessionIn('L_B10');
+    const session = createSettledSession('L_B10');
     provokeCough(session, 100);
     expect(session.scope.depthMm).toBeCloseTo(getNode('L_MAIN').originDepthMm - 20);
     expect(getNode(session.scope.nodeId).anaesthesiaZone).toBe('trachea');
   });
 
   test('does not happen from higher in the trachea', () => {
-    const session = createSessionIn('TRACHEA');
+    const session = createSettledSession('TRACHEA');
     provokeCough(session, 100);
     expect(filterEvents(session.events, 'expulsion')).toEqual([]);
   });
 
   test('does not fire again while the cough stays at 60 or more', () => {
-    const session = createSessionIn('R_MAIN');
+    const session = createSettledSession('R_MAIN');
     provokeCough(session, 100);
     holdMotion(session, 'advance', 1000);
     expect(provokeCough(session, 25)).toBe(0);

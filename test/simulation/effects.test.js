@@ -1,10 +1,10 @@
 import { FORCEPS_BITE_MS, FORCEPS_DURATION_MS, getEffects } from '../../simulation/effects';
 import { applySuction, sprayLidocaine, takeBiopsy } from '../../simulation/tools';
 import {
+  createSessionIn,
   createTestSession,
   driveIntoWall,
   driveToLesion,
-  driveToNode,
   getLastEvent,
   holdMotion,
   waitFor,
@@ -38,8 +38,7 @@ test('suction clears the blur', () => {
 });
 
 test('the view is tinted until the tip leaves the wall', () => {
-  const session = createTestSession();
-  driveToNode(session, 'CARINA');
+  const session = createSessionIn('CARINA');
   driveIntoWall(session);
   waitFor(session, 5000);
   expect(getEffects(session).contact).toBeGreaterThan(0);
@@ -48,8 +47,7 @@ test('the view is tinted until the tip leaves the wall', () => {
 });
 
 test('a severe cough shakes the view, and then stops', () => {
-  const session = createTestSession();
-  driveToNode(session, 'CARINA');
+  const session = createSessionIn('CARINA');
   driveIntoWall(session);
   while (!getLastEvent(session, 'pushBack')) {
     waitFor(session, 1000);

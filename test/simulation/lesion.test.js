@@ -6,6 +6,7 @@ import { assessBiopsy } from '../../simulation/biopsy';
 import { createCaseSpec } from '../../simulation/caseSpec';
 import { getLesion } from '../../simulation/lesion';
 import { createLesionViewScope } from '../../simulation/viewpoint';
+import { copyAsJson } from '../support/copyAsJson';
 
 const SEEDS = Array.from({ length: 200 }, (_, index) => index + 1);
 
@@ -20,7 +21,7 @@ test('the same seed gives the same lesion', () => {
 
 test('a stored case gives the same lesion as the original', () => {
   const caseSpec = createCaseSpec(2 ** 32 - 1, 'basic');
-  expect(getLesion(JSON.parse(JSON.stringify(caseSpec)))).toEqual(getLesion(caseSpec));
+  expect(getLesion(copyAsJson(caseSpec))).toEqual(getLesion(caseSpec));
 });
 
 test('a case keeps one lesion object, so that the renderer uploads it once', () => {

@@ -59,9 +59,9 @@ describe('drawChoices', () => {
     ['R_MIDDLE', ['R_LOWER', 'R_UPPER']],
     ['L_B4', ['L_B5', 'L_B3', 'L_B1_2']],
     ['R_MAIN', ['L_MAIN']],
-  ])('offers the neighbours of %s', (nodeId, expectedNeighbourIds) => {
+  ])('offers the neighbours of %s', (nodeId, expectedNeighborIds) => {
     expect(drawChoices(createRandom(1), nodeId)).toEqual(
-      expect.arrayContaining(expectedNeighbourIds),
+      expect.arrayContaining(expectedNeighborIds),
     );
   });
 

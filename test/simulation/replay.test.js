@@ -10,24 +10,24 @@ import { createRun } from '../../simulation/run';
 import { getCamera } from '../../simulation/scope';
 import { completeSession, IDLE_INPUT, stepSession } from '../../simulation/session';
 import { toDegrees } from '../../utils/math';
+import { copyAsJson } from '../support/copyAsJson';
 import {
+  createSessionIn,
   createTestSession,
   driveIntoWall,
-  driveToNode,
   ENDED_AT,
   FRAME_MS,
   getLastEvent,
   giveDoses,
   holdMotion,
   playGuidedExam,
-  restoreSession,
   waitFor,
 } from '../support/learner';
 import { createDelayedLearner } from '../support/learnerWithDelay';
 
 function finishAndOpen(session) {
   completeSession(session, ENDED_AT);
-  const stored = restoreSession({ run: createRun(session), replay: createReplay(session) });
+  const stored = copyAsJson({ run: createRun(session), replay: createReplay(session) });
   return openReplay(stored.run, stored.replay);
 }
 
@@ -118,8 +118,7 @@ test('ten minutes of constant motion take under 30 KB', () => {
 });
 
 test('the moment of a contact shows the tip on the wall', () => {
-  const session = createTestSession();
-  driveToNode(session, 'CARINA');
+  const session = createSessionIn('CARINA');
   driveIntoWall(session);
   const { position } = session.scope;
   holdMotion(session, 'withdraw', 2000);
@@ -140,8 +139,7 @@ test('a still scope stays still until it moves, however long it waited', () => {
 });
 
 test('an expulsion is a cut, not a flight through the wall', () => {
-  const session = createTestSession();
-  driveToNode(session, 'L_B10');
+  const session = createSessionIn('L_B10');
   waitFor(session, 20020);
   raiseCough(session, 100);
   applyCoughReflex(session);

@@ -8,6 +8,7 @@ import { createCaseSpec } from '../../simulation/caseSpec';
 import { getLesion } from '../../simulation/lesion';
 import { stepScope } from '../../simulation/scope';
 import { createLesionViewScope, createViewpointScope } from '../../simulation/viewpoint';
+import { copyAsJson } from '../support/copyAsJson';
 import { applyInputs, driveToLesion, driveToNode, holdMotion } from '../support/operator';
 
 const FRAME_MS = 20;
@@ -101,7 +102,7 @@ test('a scope restored from JSON continues identically', () => {
   const property = fc.property(scenarioArbitrary, (description) => {
     const { scope, lesion, inputs } = createScenario(description);
     applyInputs(scope, inputs, { lesion });
-    const restoredScope = JSON.parse(JSON.stringify(scope));
+    const restoredScope = copyAsJson(scope);
     applyInputs(scope, inputs, { lesion });
     applyInputs(restoredScope, inputs, { lesion });
     expect(JSON.stringify(restoredScope)).toBe(JSON.stringify(scope));

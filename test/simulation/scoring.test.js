@@ -20,7 +20,7 @@ const createEntry = (zone, isAnaesthetised, isFirst = true) => ({
   isFirst,
 });
 
-function score(fields) {
+function scoreRun(fields) {
   const defaults = { id: 'run', elapsedMs: 0, contactCount: 0, biopsySuccess: false, events: [] };
   return computeResult({ ...defaults, ...fields });
 }
@@ -53,7 +53,7 @@ test.each([
   [900000, 0],
   [2000000, 0],
 ])('%d ms score %d for time', (elapsedMs, expectedScore) => {
-  expect(score({ elapsedMs }).timeScore).toBe(expectedScore);
+  expect(scoreRun({ elapsedMs }).timeScore).toBe(expectedScore);
 });
 
 test.each([
@@ -62,12 +62,12 @@ test.each([
   [19, 2],
   [25, 0],
 ])('%d contacts score %d', (contactCount, expectedScore) => {
-  expect(score({ contactCount }).contactScore).toBe(expectedScore);
+  expect(scoreRun({ contactCount }).contactScore).toBe(expectedScore);
 });
 
 test('the total is capped at 100', () => {
   const events = [createEntry('trachea', true)];
-  expect(score({ events, biopsySuccess: true }).total).toBe(100);
+  expect(scoreRun({ events, biopsySuccess: true }).total).toBe(100);
 });
 
 describe('the anaesthesia score', () => {
@@ -94,7 +94,7 @@ describe('the anaesthesia score', () => {
     ],
     ['stops at 0', [...createSprays(30), entry], 0],
   ])('%s', (_, events, expectedScore) => {
-    expect(score({ events }).anaesthesiaScore).toBe(expectedScore);
+    expect(scoreRun({ events }).anaesthesiaScore).toBe(expectedScore);
   });
 });
 

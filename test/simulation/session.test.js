@@ -7,7 +7,9 @@ import {
   stepSession,
 } from '../../simulation/session';
 import { giveMidazolam, sprayLidocaine, takeBiopsy } from '../../simulation/tools';
+import { copyAsJson } from '../support/copyAsJson';
 import {
+  createSessionIn,
   createTestSession,
   driveToLesion,
   driveToNode,
@@ -15,7 +17,6 @@ import {
   getLastEvent,
   giveDoses,
   holdMotion,
-  restoreSession,
   TOOLS_BY_CONTROL,
   waitFor,
 } from '../support/learner';
@@ -69,8 +70,7 @@ describe('states', () => {
   });
 
   test('sedation after insertion does not move the state back', () => {
-    const session = createTestSession();
-    driveToNode(session, 'TRACHEA');
+    const session = createSessionIn('TRACHEA');
     giveDoses(session, 2);
     waitFor(session, 90000);
     expect(session.state).toBe('inserted');
@@ -102,11 +102,11 @@ describe('states', () => {
     const session = createTestSession();
     giveMidazolam(session);
     completeSession(session, ENDED_AT);
-    const expectedSession = restoreSession(session);
+    const expectedSession = copyAsJson(session);
     holdMotion(session, 'advance', 1000);
     Object.values(TOOLS_BY_CONTROL).forEach((applyTool) => applyTool(session));
     abandonSession(session, '2026-04-02T00:00:00.000Z');
-    expect(restoreSession(session)).toEqual(expectedSession);
+    expect(copyAsJson(session)).toEqual(expectedSession);
   });
 });
 

@@ -14,12 +14,12 @@ import { decodeRecord, encodeRecord } from '../../storage/records';
 import { REPLAY_RECORD_SCHEMA } from '../../storage/schemas/replay';
 import { RUN_RECORD_SCHEMA } from '../../storage/schemas/run';
 import { AUTOSAVE_RECORD_SCHEMA } from '../../storage/schemas/session';
+import { copyAsJson } from '../support/copyAsJson';
 import {
   createTestSession,
   driveToNode,
   ENDED_AT,
   followGuide,
-  restoreSession,
   TOOLS_BY_CONTROL,
   waitFor,
 } from '../support/learner';
@@ -114,24 +114,34 @@ test('the tip stays in the lumen', () => {
   expectAfterEachAction(40, (session) => expectInLumen(session.scope, getLesion(session.case)));
 });
 
-test('the state only moves forward, and every cough rise has an event', () => {
+test('the state only moves forward', () => {
   expectForAllSessions(20, (session, actions) => {
     for (const action of actions) {
-      const before = { ...getReadouts(session), eventCount: session.events.length };
+      const previousIndex = SESSION_STATES.indexOf(session.state);
       applyAction(session, action);
-      const newEvents = session.events.slice(before.eventCount);
+
+      expect(SESSION_STATES.indexOf(session.state)).toBeGreaterThanOrEqual(previousIndex);
+    }
+  });
+});
+
+test('every cough rise has an event', () => {
+  expectForAllSessions(20, (session, actions) => {
+    for (const action of actions) {
+      const previousCough = getReadouts(session).cough;
+      const previousEventCount = session.events.length;
+      applyAction(session, action);
+      const newEvents = session.events.slice(previousEventCount);
       const recordedRise = newEvents.reduce((sum, event) => sum + (event.coughRise ?? 0), 0);
-      expect(getReadouts(session).cough - before.cough).toBeLessThanOrEqual(recordedRise);
-      expect(SESSION_STATES.indexOf(session.state)).toBeGreaterThanOrEqual(
-        SESSION_STATES.indexOf(before.state),
-      );
+
+      expect(getReadouts(session).cough - previousCough).toBeLessThanOrEqual(recordedRise);
     }
   });
 });
 
 test('a restored snapshot continues identically', () => {
   expectForAllSessions(20, (session, actions) => {
-    const restored = restoreSession(session);
+    const restored = copyAsJson(session);
     for (const action of actions) {
       applyAction(session, action);
       applyAction(restored, action);
@@ -154,7 +164,7 @@ test('a session holds no value that JSON drops or turns into null', () => {
 });
 
 function expectRoundTrip(schema, data) {
-  expect(decodeRecord(schema, encodeRecord(data))).toEqual(JSON.parse(JSON.stringify(data)));
+  expect(decodeRecord(schema, encodeRecord(data))).toEqual(copyAsJson(data));
 }
 
 test('every autosave is read back unchanged', () => {

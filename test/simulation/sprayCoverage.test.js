@@ -2,7 +2,7 @@ import { getNode } from '../../airway/tree';
 import { createScopeAt } from '../../simulation/scope';
 import { getCoveredZones } from '../../simulation/sprayCoverage';
 import { sprayLidocaine } from '../../simulation/tools';
-import { createTestSession, driveToNode } from '../support/learner';
+import { createSessionIn, createTestSession } from '../support/learner';
 
 function getZonesBefore(nodeId, depthField, distanceMm) {
   const scope = createScopeAt(nodeId, getNode(nodeId)[depthField] - distanceMm);
@@ -39,7 +39,6 @@ test.each([
 });
 
 test('a spray inside a zone that was entered unsprayed is not before entry', () => {
-  const session = createTestSession();
-  driveToNode(session, 'TRACHEA');
+  const session = createSessionIn('TRACHEA');
   expect(sprayLidocaine(session)).toMatchObject({ zone: 'trachea', beforeEntry: false });
 });

@@ -1,7 +1,13 @@
 import { getNode, getRoute } from '../../airway/tree';
 import { filterEvents } from '../../simulation/events';
 import { getReadouts } from '../../simulation/readouts';
-import { createTestSession, driveToNode, holdMotion, waitFor } from '../support/learner';
+import {
+  createSessionIn,
+  createTestSession,
+  driveToNode,
+  holdMotion,
+  waitFor,
+} from '../support/learner';
 
 test('a node is visited 3 mm past its entrance', () => {
   const session = createTestSession();
@@ -12,14 +18,12 @@ test('a node is visited 3 mm past its entrance', () => {
 });
 
 test('every node on the way to a segment is visited, in order', () => {
-  const session = createTestSession();
-  driveToNode(session, 'L_B9');
+  const session = createSessionIn('L_B9');
   expect(session.visitedNodeIds).toEqual(getRoute('L_B9').map((node) => node.id));
 });
 
 test('left B1+2 counts as two segments', () => {
-  const session = createTestSession();
-  driveToNode(session, 'L_B1_2');
+  const session = createSessionIn('L_B1_2');
   expect(getReadouts(session).visitedSegmentCount).toBe(2);
 });
 
@@ -32,8 +36,7 @@ test('with labels off a name is revealed after 2 s in the node', () => {
 });
 
 test('the end of a segment is recorded once, and is not a contact', () => {
-  const session = createTestSession();
-  driveToNode(session, 'R_B5');
+  const session = createSessionIn('R_B5');
   waitFor(session, 20000);
   holdMotion(session, 'advance', 3000);
   expect(filterEvents(session.events, 'segmentEnd')).toMatchObject([{ nodeId: 'R_B5' }]);

@@ -2,6 +2,7 @@ import { filterEvents } from '../../simulation/events';
 import { getReadouts } from '../../simulation/readouts';
 import { sprayLidocaine } from '../../simulation/tools';
 import {
+  createSessionIn,
   createTestSession,
   driveToNode,
   getLastEvent,
@@ -12,8 +13,7 @@ import {
 const SETTLE_MS = 20000;
 
 function createSessionAtCarina() {
-  const session = createTestSession();
-  driveToNode(session, 'CARINA');
+  const session = createSessionIn('CARINA');
   holdMotion(session, 'advance', 1000);
   waitFor(session, SETTLE_MS);
   return session;

@@ -1,13 +1,11 @@
-import { completeSession } from '../../simulation/session';
 import { RETRY_DELAY_MS } from '../../storage/writeQueue';
 import { launchStores, waitForStorage } from '../support/launchStores';
-import { createTestSession, ENDED_AT } from '../support/learner';
+import { createTestSession } from '../support/learner';
+import { playEmptyExam } from '../support/playedSessions';
 import { createRunEntries } from '../support/storedRuns';
 
 async function finishRun(app, id) {
-  const session = createTestSession({ id });
-  completeSession(session, ENDED_AT);
-  await app.getHistory().finishSession(session);
+  await app.getHistory().finishSession(playEmptyExam({ id }));
 }
 
 async function launchOnFullDisk(entries) {

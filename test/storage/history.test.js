@@ -1,19 +1,12 @@
 import { createReplay } from '../../simulation/replay';
 import { createRun } from '../../simulation/run';
-import { completeSession } from '../../simulation/session';
 import { encodeRecord } from '../../storage/records';
+import { copyAsJson } from '../support/copyAsJson';
 import { launchStores, waitForStorage } from '../support/launchStores';
-import { createTestSession, ENDED_AT, followGuide, playGuidedExam } from '../support/learner';
+import { createTestSession, followGuide, playGuidedExam } from '../support/learner';
 import { createMemoryKeyValueStore, createSettingsEntries } from '../support/memoryKeyValueStore';
+import { playEmptyExam } from '../support/playedSessions';
 import { createRunEntries } from '../support/storedRuns';
-
-function createCompletedSession(options) {
-  const session = createTestSession(options);
-  completeSession(session, ENDED_AT);
-  return session;
-}
-
-const copyAsJson = (value) => JSON.parse(JSON.stringify(value));
 
 /** Returns a store whose summaries load only after `finishLoading()`. */
 function createSlowStore(entries) {
@@ -44,7 +37,7 @@ test('an autosave from late in an exam is read back unchanged', async () => {
 
 test('finishing a session twice stores one run', async () => {
   const app = await launchStores();
-  const session = createCompletedSession({ id: 'only' });
+  const session = playEmptyExam({ id: 'only' });
   app.getHistory().finishSession(session);
   app.getHistory().finishSession(session);
   expect(app.getRunIds()).toEqual(['only']);
@@ -53,7 +46,7 @@ test('finishing a session twice stores one run', async () => {
 test('runs keep the order of play when the system clock is set back', async () => {
   const firstApp = await launchStores();
   const finishRun = (app, id, createdAt) =>
-    app.getHistory().finishSession(createCompletedSession({ id, createdAt }));
+    app.getHistory().finishSession(playEmptyExam({ id, createdAt }));
   finishRun(firstApp, 'first', '2030-01-01T00:00:00.000Z');
   finishRun(firstApp, 'second', '2020-01-01T00:00:00.000Z');
   const secondApp = await firstApp.relaunch();
@@ -79,7 +72,7 @@ describe('while the list is still loading', () => {
     const { keyValueStore, finishLoading } = createSlowStore(createRunEntries([{}]));
     const app = await launchStores({}, { keyValueStore });
     const createdAt = '2001-01-01T00:00:00.000Z';
-    app.getHistory().finishSession(createCompletedSession({ id: 'new', createdAt }));
+    app.getHistory().finishSession(playEmptyExam({ id: 'new', createdAt }));
     finishLoading();
     expect((await app.relaunch()).getRunIds()).toEqual(['new', 'run-1']);
     expect(app.getRunIds()).toEqual(['new', 'run-1']);

@@ -1,3 +1,4 @@
+import { copyAsJson } from '../support/copyAsJson';
 import { launchStores, waitForStorage } from '../support/launchStores';
 import { createRunEntries } from '../support/storedRuns';
 
@@ -98,7 +99,7 @@ describe('killing the app after each storage operation', () => {
 
 test('a late autosave does not bring back a finished run', async () => {
   const { app, sessionId } = await launchWithRunningCase();
-  const staleSnapshot = JSON.parse(JSON.stringify(app.getProcedure().session));
+  const staleSnapshot = copyAsJson(app.getProcedure().session);
   app.getProcedure().endExam();
   app.getHistory().saveAutosave(staleSnapshot);
   const relaunchedApp = await app.relaunch();

@@ -1,92 +1,69 @@
 import { getNode } from '../../airway/tree';
 import { FORCEPS_BITE_MS, FORCEPS_DURATION_MS } from '../../simulation/effects';
-import { createStores, loadStores } from '../../store/createStores';
-import { createFakeAppState } from '../support/fakeAppState';
-import { createFakeClock } from '../support/fakeClock';
-import { createFakeHaptics } from '../support/fakeHaptics';
+import { launchStores } from '../support/launchStores';
 import { createTestSession, driveToLesion, driveToNode } from '../support/learner';
-import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';
 
 const CASE_OPTIONS = { difficulty: 'basic', labelsOn: true, isGuided: false };
 const FRAME_MS = 20;
 
-const flushWrites = () => new Promise((resolve) => setImmediate(resolve));
-
-async function launchStores(entries) {
-  const dependencies = {
-    clock: createFakeClock(),
-    keyValueStore: createMemoryKeyValueStore(entries),
-    haptics: createFakeHaptics(),
-    appState: createFakeAppState(),
-    deviceLanguage: 'en',
-    createSeed: () => 7,
-  };
-  const stores = createStores(dependencies);
-  await loadStores(stores);
-  const getState = stores.procedure.getState;
-
+async function launchProcedure() {
+  const app = await launchStores({}, { seed: 7 });
+  const { getProcedure } = app;
   return {
-    ...dependencies,
-    ...stores,
-    getState,
-    getSummaries: () => stores.history.getState().summaries,
-    getNoticeKeys: () => getState().notices.map((notice) => notice.key),
+    ...app,
+    getNoticeKeys: () => getProcedure().notices.map((notice) => notice.key),
     runFrames(durationMs) {
-      for (let timeMs = 0; timeMs < durationMs; timeMs += FRAME_MS) getState().stepCase(FRAME_MS);
+      for (let timeMs = 0; timeMs < durationMs; timeMs += FRAME_MS)
+        getProcedure().stepCase(FRAME_MS);
     },
-    /** Resolves to the session that a launch from the stored data would offer for resume. */
-    async loadResumableSession() {
-      await flushWrites();
-      const { history } = await launchStores(dependencies.keyValueStore.getEntries());
-      return history.getState().resumableSession;
-    },
+    loadResumableSession: async () => (await app.relaunch()).getHistory().resumableSession,
   };
 }
 
 async function beginCase(options) {
-  const app = await launchStores();
-  app.getState().beginCase({ ...CASE_OPTIONS, ...options });
+  const app = await launchProcedure();
+  app.getProcedure().beginCase({ ...CASE_OPTIONS, ...options });
   return app;
 }
 
 async function resumeAtLesion() {
-  const app = await launchStores();
+  const app = await launchProcedure();
   const session = createTestSession();
   driveToLesion(session);
-  app.getState().resumeCase(session);
-  app.getState().continueCase();
+  app.getProcedure().resumeCase(session);
+  app.getProcedure().continueCase();
   return app;
 }
 
 describe('beginning a case', () => {
   test('takes the operator position from the settings', async () => {
-    const app = await launchStores();
-    app.settings.getState().updateSettings({ operatorPosition: 'facing' });
-    app.getState().beginCase(CASE_OPTIONS);
-    expect(app.getState().session.operatorPosition).toBe('facing');
+    const app = await launchProcedure();
+    app.getSettings().updateSettings({ operatorPosition: 'facing' });
+    app.getProcedure().beginCase(CASE_OPTIONS);
+    expect(app.getProcedure().session.operatorPosition).toBe('facing');
   });
 
   test('does nothing while a case is open', async () => {
     const app = await beginCase();
-    const { sessionId } = app.getState();
-    app.getState().beginCase(CASE_OPTIONS);
-    expect(app.getState().sessionId).toBe(sessionId);
+    const { sessionId } = app.getProcedure();
+    app.getProcedure().beginCase(CASE_OPTIONS);
+    expect(app.getProcedure().sessionId).toBe(sessionId);
   });
 
   test('a retry copies the stored CaseSpec and options', async () => {
-    const app = await launchStores();
+    const app = await launchProcedure();
     const options = { labelsOn: false, isGuided: true };
     const caseSpec = { ...createTestSession().case, lesionOffsetDeg: 12 };
-    app.getState().retryCase({ id: 'earlier', case: caseSpec, ...options });
-    expect(app.getState().session).toMatchObject({ case: caseSpec, elapsedMs: 0, ...options });
-    expect(app.getState().sessionId).not.toBe('earlier');
+    app.getProcedure().retryCase({ id: 'earlier', case: caseSpec, ...options });
+    expect(app.getProcedure().session).toMatchObject({ case: caseSpec, elapsedMs: 0, ...options });
+    expect(app.getProcedure().sessionId).not.toBe('earlier');
   });
 
   test('a retry takes the operator position from the settings, not from the run', async () => {
-    const app = await launchStores();
-    app.settings.getState().updateSettings({ operatorPosition: 'facing' });
-    app.getState().retryCase(createTestSession({ operatorPosition: 'head' }));
-    expect(app.getState().session.operatorPosition).toBe('facing');
+    const app = await launchProcedure();
+    app.getSettings().updateSettings({ operatorPosition: 'facing' });
+    app.getProcedure().retryCase(createTestSession({ operatorPosition: 'head' }));
+    expect(app.getProcedure().session.operatorPosition).toBe('facing');
   });
 });
 
@@ -94,24 +71,24 @@ describe('the timer', () => {
   test('stops while paused', async () => {
     const app = await beginCase();
     app.runFrames(1000);
-    app.getState().pauseCase();
+    app.getProcedure().pauseCase();
     app.runFrames(3000);
-    expect(app.getState().session.elapsedMs).toBe(1000);
+    expect(app.getProcedure().session.elapsedMs).toBe(1000);
   });
 
   test('pausing releases a held control', async () => {
     const app = await beginCase();
-    app.getState().channel.hold('advance');
-    app.getState().pauseCase();
-    app.getState().continueCase();
+    app.getProcedure().channel.hold('advance');
+    app.getProcedure().pauseCase();
+    app.getProcedure().continueCase();
     app.runFrames(1000);
-    expect(app.getState().readouts.isInsertionStarted).toBe(false);
+    expect(app.getProcedure().readouts.isInsertionStarted).toBe(false);
   });
 
   test.each(['inactive', 'background'])('pauses when the app becomes %s', async (status) => {
     const app = await beginCase();
     app.appState.changeState(status);
-    expect(app.getState().isPaused).toBe(true);
+    expect(app.getProcedure().isPaused).toBe(true);
   });
 });
 
@@ -126,7 +103,7 @@ describe('the autosave', () => {
 
   test('is written after an event', async () => {
     const app = await beginCase();
-    app.getState().applyTool('midazolam');
+    app.getProcedure().applyTool('midazolam');
     expect((await app.loadResumableSession()).midazolamMgTotal).toBe(1);
   });
 
@@ -139,7 +116,7 @@ describe('the autosave', () => {
 
   test('is removed when the case ends', async () => {
     const app = await beginCase();
-    app.getState().endExam();
+    app.getProcedure().endExam();
     expect(await app.loadResumableSession()).toBeNull();
   });
 });
@@ -150,48 +127,48 @@ describe('ending a case', () => {
     ['quitCase', 'abandoned'],
   ])('%s, called twice, stores one %s run', async (actionName, state) => {
     const app = await beginCase();
-    app.getState()[actionName]();
-    app.getState()[actionName]();
-    expect(app.getSummaries()).toMatchObject([{ state }]);
+    app.getProcedure()[actionName]();
+    app.getProcedure()[actionName]();
+    expect(app.getHistory().summaries).toMatchObject([{ state }]);
   });
 
   test('a restart, called twice, abandons one run and begins the same case', async () => {
     const app = await beginCase();
-    const { session: firstSession } = app.getState();
-    app.getState().pauseCase();
-    app.getState().restartCase();
-    app.getState().restartCase();
-    expect(app.getSummaries()).toMatchObject([{ id: firstSession.id, state: 'abandoned' }]);
-    expect(app.getState().session).toMatchObject({
+    const { session: firstSession } = app.getProcedure();
+    app.getProcedure().pauseCase();
+    app.getProcedure().restartCase();
+    app.getProcedure().restartCase();
+    expect(app.getHistory().summaries).toMatchObject([{ id: firstSession.id, state: 'abandoned' }]);
+    expect(app.getProcedure().session).toMatchObject({
       case: firstSession.case,
       state: 'pre_sedation',
     });
   });
 
   test('removes the app state listener', async () => {
-    const app = await launchStores();
+    const app = await launchProcedure();
     const listenerCount = app.appState.countListeners();
-    app.getState().beginCase(CASE_OPTIONS);
-    app.getState().pauseCase();
-    app.getState().restartCase();
-    app.getState().endExam();
+    app.getProcedure().beginCase(CASE_OPTIONS);
+    app.getProcedure().pauseCase();
+    app.getProcedure().restartCase();
+    app.getProcedure().endExam();
     expect(app.appState.countListeners()).toBe(listenerCount);
   });
 
   test('withdrawing past the larynx after a hit completes the exam', async () => {
     const app = await resumeAtLesion();
-    app.getState().applyTool('forceps');
-    app.getState().channel.hold('withdraw');
+    app.getProcedure().applyTool('forceps');
+    app.getProcedure().channel.hold('withdraw');
     app.runFrames(30000);
-    expect(app.getSummaries()).toMatchObject([{ state: 'completed' }]);
+    expect(app.getHistory().summaries).toMatchObject([{ state: 'completed' }]);
   });
 
   test('withdrawing past the larynx without a hit leaves the case open', async () => {
     const app = await resumeAtLesion();
-    app.getState().channel.hold('withdraw');
+    app.getProcedure().channel.hold('withdraw');
     app.runFrames(30000);
-    expect(app.getState().readouts.nodeId).toBe('PHARYNX');
-    expect(app.getState().sessionId).not.toBeNull();
+    expect(app.getProcedure().readouts.nodeId).toBe('PHARYNX');
+    expect(app.getProcedure().sessionId).not.toBeNull();
   });
 });
 
@@ -199,7 +176,7 @@ describe('feedback', () => {
   test('readouts are published at most 8 times a second between events', async () => {
     const app = await beginCase();
     const listener = jest.fn();
-    app.procedure.subscribe(listener);
+    app.stores.procedure.subscribe(listener);
     app.runFrames(10000);
     expect(listener.mock.calls.length).toBeGreaterThan(60);
     expect(listener.mock.calls.length).toBeLessThanOrEqual(80);
@@ -207,7 +184,7 @@ describe('feedback', () => {
 
   test('the result of a biopsy shows when the forceps bite', async () => {
     const app = await resumeAtLesion();
-    app.getState().applyTool('forceps');
+    app.getProcedure().applyTool('forceps');
     app.runFrames(FORCEPS_BITE_MS - 100);
     expect(app.getNoticeKeys()).toEqual([]);
     app.runFrames(300);
@@ -217,35 +194,35 @@ describe('feedback', () => {
   test('the forceps cannot be used again until they are back', async () => {
     const app = await resumeAtLesion();
     const countBiopsies = () =>
-      app.getState().session.events.filter((event) => event.type === 'biopsy').length;
-    app.getState().applyTool('forceps');
-    app.getState().applyTool('forceps');
+      app.getProcedure().session.events.filter((event) => event.type === 'biopsy').length;
+    app.getProcedure().applyTool('forceps');
+    app.getProcedure().applyTool('forceps');
     expect(countBiopsies()).toBe(1);
     app.runFrames(FORCEPS_DURATION_MS);
-    app.getState().applyTool('forceps');
+    app.getProcedure().applyTool('forceps');
     expect(countBiopsies()).toBe(2);
   });
 
   test('a miss from too far says that distance failed', async () => {
     const app = await resumeAtLesion();
-    app.getState().channel.hold('withdraw');
-    while (app.getState().readouts.biopsyCue !== 'closer') app.runFrames(FRAME_MS);
-    app.getState().channel.release();
-    app.getState().applyTool('forceps');
+    app.getProcedure().channel.hold('withdraw');
+    while (app.getProcedure().readouts.biopsyCue !== 'closer') app.runFrames(FRAME_MS);
+    app.getProcedure().channel.release();
+    app.getProcedure().applyTool('forceps');
     app.runFrames(FORCEPS_DURATION_MS);
     expect(app.getNoticeKeys()).toEqual(['biopsyTooFar']);
   });
 
   test('a visited segment is counted in a notice that does not name it', async () => {
-    const app = await launchStores();
+    const app = await launchProcedure();
     const session = createTestSession({ labelsOn: false });
     const almostVisitedDepthMm = getNode('R_B1').entranceDepthMm + 2;
     driveToNode(session, 'R_B1', () => session.scope.depthMm > almostVisitedDepthMm);
-    app.getState().resumeCase(session);
-    app.getState().continueCase();
-    app.getState().channel.hold('advance');
+    app.getProcedure().resumeCase(session);
+    app.getProcedure().continueCase();
+    app.getProcedure().channel.hold('advance');
     app.runFrames(300);
-    expect(app.getState().notices.at(-1).params).toEqual({ visited: 1, total: 19 });
+    expect(app.getProcedure().notices.at(-1).params).toEqual({ visited: 1, total: 19 });
   });
 
   test('a resumed case does not repeat the notices of earlier events', async () => {
@@ -256,8 +233,8 @@ describe('feedback', () => {
 
   test('no haptic plays while the setting is off', async () => {
     const app = await beginCase();
-    app.settings.getState().updateSettings({ haptics: false });
-    app.getState().applyTool('spray');
+    app.getSettings().updateSettings({ haptics: false });
+    app.getProcedure().applyTool('spray');
     expect(app.haptics.playSelection).not.toHaveBeenCalled();
   });
 });

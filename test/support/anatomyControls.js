@@ -2,13 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { createDiagramGeometry } from '../../components/diagram/diagramGeometry';
-import EndoscopeView from '../../components/scope/EndoscopeView';
-import { pressElement } from './historyControls';
+import { pressByTestId } from './buttons';
+import { getDrawnSnapshot } from './procedureDriver';
 import { flushPromises, renderApp } from './renderApp';
 
 const DIAGRAM_LAYOUT_WIDTH = 320;
-
-export const pressByTestId = (testID) => pressElement(screen.getByTestId(testID));
 
 export async function openExploration(options) {
   const app = await renderApp(options);
@@ -21,9 +19,9 @@ export async function jumpToNode(nodeId) {
   await pressByTestId(`jump-${nodeId}`);
 }
 
-/** Returns the scope that the one mounted endoscopic view shows. Tests only read it. */
+/** Returns the scope that the foremost endoscopic view shows. Tests only read it. */
 export function readScope() {
-  return screen.UNSAFE_getByType(EndoscopeView).props.channel.getSnapshot().scope;
+  return getDrawnSnapshot().scope;
 }
 
 /** Lays out the screen's `FittedDiagram` and taps the middle of the branch of `nodeId`. */

@@ -1,8 +1,5 @@
 import { createStores, loadStores } from '../../store/createStores';
-import { createFakeAppState } from './fakeAppState';
-import { createFakeClock } from './fakeClock';
-import { createFakeHaptics } from './fakeHaptics';
-import { createMemoryKeyValueStore } from './memoryKeyValueStore';
+import { createFakeDependencies } from './fakeDependencies';
 
 /** Resolves when the reads and writes of the in-memory store have finished. */
 export function waitForStorage() {
@@ -11,21 +8,14 @@ export function waitForStorage() {
 
 /** Launches the stores on `entries`, without rendering. Each `getX()` returns a store's state. */
 export async function launchStores(entries = {}, overrides = {}) {
-  const dependencies = {
-    clock: createFakeClock(),
-    keyValueStore: createMemoryKeyValueStore(entries),
-    haptics: createFakeHaptics(),
-    appState: createFakeAppState(),
-    deviceLanguage: 'en',
-    createSeed: () => 1,
-    ...overrides,
-  };
+  const dependencies = createFakeDependencies({ entries, ...overrides });
   const stores = createStores(dependencies);
   await loadStores(stores);
   await waitForStorage();
 
   return {
     ...dependencies,
+    stores,
     getSettings: stores.settings.getState,
     getQuiz: stores.quiz.getState,
     getHistory: stores.history.getState,

@@ -46,17 +46,16 @@ export function createTestSession({ seed = 1, difficulty = 'basic', ...options }
   });
 }
 
-/** Returns `session` as it would be read back from the autosave. */
-export function restoreSession(session) {
-  return JSON.parse(JSON.stringify(session));
-}
-
 export function waitFor(session, durationMs) {
   stepSession(session, IDLE_INPUT, durationMs);
 }
 
 export function holdMotion(session, motion, durationMs) {
   stepSession(session, { ...IDLE_INPUT, motion }, durationMs);
+}
+
+export function bendTip(session, angulationDeltaDeg) {
+  stepSession(session, { ...IDLE_INPUT, angulationDeltaDeg }, FRAME_MS);
 }
 
 export function giveDoses(session, doseCount) {
@@ -76,6 +75,13 @@ export function driveToNode(session, nodeId, shouldStop) {
   applyInputs(session, generateInputsToNode(session.scope, nodeId, options), shouldStop);
 }
 
+/** Returns a new session, steered into `nodeId`. Takes the options of `createTestSession`. */
+export function createSessionIn(nodeId, options) {
+  const session = createTestSession(options);
+  driveToNode(session, nodeId);
+  return session;
+}
+
 export function driveToLesion(session) {
   const lesion = getLesion(session.case);
   applyInputs(session, generateInputsToLesion(session.scope, lesion, { frameMs: FRAME_MS }));
@@ -83,8 +89,7 @@ export function driveToLesion(session) {
 
 /** Bends the tip and advances until it rests on the wall, then releases Advance. */
 export function driveIntoWall(session) {
-  const angulationDeltaDeg = WALL_ANGULATION_DEG - session.scope.angulationDeg;
-  stepSession(session, { ...IDLE_INPUT, angulationDeltaDeg }, FRAME_MS);
+  bendTip(session, WALL_ANGULATION_DEG - session.scope.angulationDeg);
   const { contactCount } = session;
   const inputs = Array(MAX_WALL_FRAME_COUNT).fill({ ...IDLE_INPUT, motion: 'advance' });
   applyInputs(

@@ -6,7 +6,8 @@ import { isPastLarynx } from '../../simulation/sessionState';
 import { getCoveredZones } from '../../simulation/sprayCoverage';
 import { giveMidazolam, takeBiopsy } from '../../simulation/tools';
 import { createRandom, drawBetween, drawItem } from '../../utils/random';
-import { driveToNode, followGuide, FRAME_MS, restoreSession, waitFor } from './learner';
+import { copyAsJson } from './copyAsJson';
+import { driveToNode, followGuide, FRAME_MS, waitFor } from './learner';
 
 const DETOUR_COUNT = 6;
 const MAX_GUIDED_INTERVAL_MS = 50000;
@@ -64,7 +65,7 @@ export function followGuideWithDetours(initialSession, seed) {
     followGuide(current, { shouldStop: () => current.elapsedMs >= detourMs });
     if (current.endedAt) return current;
     drawItem(random, DETOURS)(current, random);
-    session = restoreSession(current);
+    session = copyAsJson(current);
   }
   return followGuide(session);
 }

@@ -1,5 +1,5 @@
 import { createInMemoryKeyValueStore } from '../../dev/inMemoryKeyValueStore';
-import { createKey, RECORD_KINDS } from '../../storage/keys';
+import { createKey, filterKeys, RECORD_KINDS } from '../../storage/keys';
 import { encodeRecord } from '../../storage/records';
 
 /** A stand-in for AsyncStorage that can fill up and that records its content after each write. */
@@ -29,6 +29,9 @@ export function createMemoryKeyValueStore(initialEntries = {}) {
     },
 
     getEntries,
+    /** Returns the payload of each record of `kind`, without validating it. */
+    readRecords: (kind) =>
+      filterKeys([...values.keys()], kind).map((key) => JSON.parse(values.get(key)).data),
     setFull(value) {
       isFull = value;
     },

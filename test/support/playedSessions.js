@@ -1,15 +1,15 @@
 // Ended sessions for the tests of Results and Replay, each played through the real simulation.
 import { createReplay } from '../../simulation/replay';
 import { createRun } from '../../simulation/run';
-import { abandonSession, completeSession, IDLE_INPUT, stepSession } from '../../simulation/session';
+import { abandonSession, completeSession } from '../../simulation/session';
 import { sprayLidocaine, takeBiopsy } from '../../simulation/tools';
 import { encodeRunEntries } from '../../storage/runEntries';
 import {
+  bendTip,
   createTestSession,
   driveToLesion,
   driveToNode,
   ENDED_AT,
-  FRAME_MS,
   giveDoses,
   holdMotion,
   playGuidedExam,
@@ -18,10 +18,6 @@ import {
 
 const WALL_ANGULATION_DEG = 90;
 const MISS_ANGULATION_DEG = 40;
-
-function bendTip(session, angulationDeltaDeg) {
-  stepSession(session, { ...IDLE_INPUT, angulationDeltaDeg }, FRAME_MS);
-}
 
 /** Bends the tip into the wall, presses Advance `contactCount` times and straightens it again. */
 function touchWall(session, contactCount, intervalMs) {

@@ -1,8 +1,9 @@
 // Plays a case in the rendered app. It reads the pose that the view draws and never sets one.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import ScopeLayout from '../../components/scope/ScopeLayout';
 import { IDLE_INPUT } from '../../simulation/session';
+import { pressByTestId } from './buttons';
 import { generateInputsToLesion, generateInputsToNode } from './operator';
 import { flushPromises, renderApp } from './renderApp';
 import { applyInput, pressHold, releaseHold, tapControl } from './scopeControls';
@@ -13,12 +14,6 @@ const CONDITION_TIMEOUT_MS = 60000;
 /** Longer than the interval at which readouts are published. */
 const SETTLE_MS = 200;
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
-
-/** Presses an ordinary button, such as one in a dialog. */
-export async function pressButton(testID) {
-  fireEvent.press(screen.getByTestId(testID));
-  await flushPromises();
-}
 
 /** Taps a gesture button: a tool, Pause or Wait. */
 export async function tapTool(testID, tapCount = 1) {
@@ -31,9 +26,9 @@ export async function tapTool(testID, tapCount = 1) {
 /** Launches the app with `appOptions` and begins a case from Title. Returns `renderApp`'s result. */
 export async function startCase({ isGuided = false, ...appOptions } = {}) {
   const app = await renderApp(appOptions);
-  await pressButton('start-case-button');
-  if (!isGuided) await pressButton('guide-toggle');
-  await pressButton('begin-button');
+  await pressByTestId('start-case-button');
+  if (!isGuided) await pressByTestId('guide-toggle');
+  await pressByTestId('begin-button');
   return app;
 }
 
@@ -110,5 +105,5 @@ export async function touchWall(app) {
 
 export async function endExam() {
   await tapTool('end-exam-button');
-  await pressButton('confirm-end-exam-button');
+  await pressByTestId('confirm-end-exam-button');
 }

@@ -1,11 +1,8 @@
 import { act, render } from '@testing-library/react-native';
 
 import App from '../../App';
-import bundledAirwayRecords from '../../assets/airway.json';
-import { createFakeAppState } from './fakeAppState';
-import { createFakeClock } from './fakeClock';
-import { createFakeHaptics } from './fakeHaptics';
-import { createMemoryKeyValueStore, createSettingsEntries } from './memoryKeyValueStore';
+import { createFakeDependencies } from './fakeDependencies';
+import { createSettingsEntries } from './memoryKeyValueStore';
 import { RETURNING_LEARNER_SETTINGS } from './returningLearner';
 
 /** Lets pending promises settle, such as reads and writes of the in-memory store. */
@@ -18,24 +15,15 @@ export function flushPromises() {
  *
  * By default the store holds `entries` and `settings`, for a learner who has accepted the
  * disclaimer and seen the tutorial. A given `keyValueStore` is used unchanged: pass an empty one for
- * a fresh install, or that of an earlier launch for a relaunch. The first case gets `seed`, and each
- * later case the next integer. Any other option replaces the dependency of that name.
+ * a fresh install, or that of an earlier launch for a relaunch. Other `options` go to
+ * `createFakeDependencies`.
  */
-export async function renderApp({ settings, entries, seed = 1, ...overrides } = {}) {
-  let nextSeed = seed;
-  const dependencies = {
-    clock: createFakeClock(),
-    keyValueStore: createMemoryKeyValueStore({
-      ...createSettingsEntries({ ...RETURNING_LEARNER_SETTINGS, ...settings }),
-      ...entries,
-    }),
-    haptics: createFakeHaptics(),
-    appState: createFakeAppState(),
-    deviceLanguage: 'en',
-    airwayRecords: bundledAirwayRecords,
-    createSeed: () => nextSeed++,
-    ...overrides,
-  };
+export async function renderApp({ settings, entries, ...options } = {}) {
+  const settingsEntries = createSettingsEntries({ ...RETURNING_LEARNER_SETTINGS, ...settings });
+  const dependencies = createFakeDependencies({
+    entries: { ...settingsEntries, ...entries },
+    ...options,
+  });
   const { unmount } = render(<App {...dependencies} />);
   await flushPromises();
 

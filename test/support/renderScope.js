@@ -7,23 +7,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import LanguageProvider from '../../components/launch/LanguageProvider';
 import { createStores } from '../../store/createStores';
 import StoreProvider from '../../store/StoreProvider';
-import { createFakeAppState } from './fakeAppState';
-import { createFakeClock } from './fakeClock';
-import { createFakeHaptics } from './fakeHaptics';
-import { createMemoryKeyValueStore } from './memoryKeyValueStore';
+import { createFakeDependencies } from './fakeDependencies';
 
 const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;
 
 /** Renders `element` as the focused screen of a stack, inside the app's providers on stand-ins. */
 export async function renderScope(element, settings = {}) {
-  const dependencies = {
-    clock: createFakeClock(),
-    keyValueStore: createMemoryKeyValueStore(),
-    haptics: createFakeHaptics(),
-    appState: createFakeAppState(),
-    deviceLanguage: 'en',
-  };
+  const dependencies = createFakeDependencies();
   const stores = createStores(dependencies);
   stores.settings.setState(settings);
   const navigationRef = createRef();

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressElement, renderHistory } from './historyControls';
+import { pressElement } from './buttons';
+import { renderHistory } from './historyControls';
 import { createSessionEntries } from './playedSessions';
 
 export const LAYOUT_WIDTH = 308;
@@ -11,11 +12,6 @@ export function layOutViews(testIDs) {
   for (const testID of testIDs) {
     fireEvent(screen.getByTestId(testID), 'layout', { nativeEvent: { layout } });
   }
-}
-
-/** Presses the control named `label`. A query by role takes seconds on a tree of this size. */
-export function pressLabelled(label) {
-  return pressElement(screen.getByLabelText(label));
 }
 
 export function openNewestRun() {

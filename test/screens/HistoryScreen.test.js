@@ -1,12 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  getChartPoints,
-  getRowLabels,
-  pressButton,
-  pressElement,
-  renderHistory,
-} from '../support/historyControls';
+import { pressByName, pressByTestId, pressElement } from '../support/buttons';
+import { getChartPoints, getRowLabels, renderHistory } from '../support/historyControls';
 import { createMemoryKeyValueStore, createSettingsEntries } from '../support/memoryKeyValueStore';
 import { createRunEntries } from '../support/storedRuns';
 
@@ -70,22 +65,22 @@ test('2,000 runs mount a few rows, and chart the latest 30 or all', async () => 
 test('a screen reader deletes a run through an action of its row', async () => {
   await renderRuns([{}]);
   requestDeletionByScreenReader();
-  await pressButton('Delete');
+  await pressByName('Delete');
   expect(screen.getByText('No runs yet — start a case.')).toBeOnTheScreen();
 });
 
 test('cancelling the confirmation keeps the run', async () => {
   await renderRuns([{}]);
   requestDeletionByScreenReader();
-  await pressButton('Cancel');
+  await pressByName('Cancel');
   expect(getRowLabels()).toHaveLength(1);
 });
 
 test('stored runs are labelled in the language chosen since', async () => {
   await renderRuns([{ contactCount: 4 }]);
-  await pressButton('Back');
-  await pressElement(screen.getByTestId('language-ja'));
-  await pressElement(screen.getByTestId('history-tile'));
+  await pressByName('Back');
+  await pressByTestId('language-ja');
+  await pressByTestId('history-tile');
   expect(getRowLabels()[0]).toMatch(/^2026年3月\d日 .*基本 · 10:00 · 壁接触4回$/);
 });
 
@@ -102,6 +97,6 @@ test('while runs are loading the empty state does not show', async () => {
 
 test('the empty state leads to Case setup', async () => {
   await renderHistory();
-  await pressButton('Start case');
+  await pressByName('Start case');
   expect(screen.getByTestId('begin-button')).toBeOnTheScreen();
 });

@@ -1,18 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
 
-import { pressButton } from '../support/historyControls';
-import { startCase } from '../support/procedureDriver';
-import { flushPromises, renderApp } from '../support/renderApp';
-import { dragPad, pressHold } from '../support/scopeControls';
+import { pressByName } from '../../support/buttons';
+import { startCase } from '../../support/procedureDriver';
+import { flushPromises, renderApp } from '../../support/renderApp';
+import { dragPad, pressHold } from '../../support/scopeControls';
 
 const CASE_DURATION_MS = 3000;
 
 /** Runs a case for `CASE_DURATION_MS`, then hands its view a context that cannot draw. */
 async function failContextDuringCase() {
   const app = await renderApp();
-  await pressButton('Start case');
-  await pressButton('Begin');
+  await pressByName('Start case');
+  await pressByName('Begin');
   await app.advanceTime(CASE_DURATION_MS);
   fireEvent(screen.UNSAFE_getByType(GLView), 'contextCreate', {});
   await flushPromises();
@@ -39,15 +39,15 @@ test('a failed GL context shows the crash screen', async () => {
 test('the case resumes paused, without the time spent on the crash screen', async () => {
   const { advanceTime } = await failContextDuringCase();
   await advanceTime(10000);
-  await pressButton('Resume case');
+  await pressByName('Resume case');
   expectPausedCase();
 });
 
 test('Title offers the case after "Back to title"', async () => {
   await failContextDuringCase();
-  await pressButton('Back to title');
+  await pressByName('Back to title');
   expect(screen.getByTestId('resume-prompt')).toBeOnTheScreen();
-  await pressButton('Resume case');
+  await pressByName('Resume case');
   expectPausedCase();
 });
 
@@ -60,10 +60,10 @@ test('the case is still offered after a relaunch', async () => {
 
 test('a case that cannot be drawn can be abandoned, and a new one begun', async () => {
   await failContextDuringCase();
-  await pressButton('Back to title');
-  await pressButton('Abandon case');
-  await pressButton('Start case');
-  await pressButton('Begin');
+  await pressByName('Back to title');
+  await pressByName('Abandon case');
+  await pressByName('Start case');
+  await pressByName('Begin');
   expect(screen.getByTestId('elapsed-time')).toHaveTextContent('00:00');
 });
 

@@ -7,15 +7,10 @@ import KeepAwake from '../../components/ui/KeepAwake';
 import { filterEvents } from '../../simulation/events';
 import { createKey, RECORD_KINDS } from '../../storage/keys';
 import { formatDuration } from '../../utils/format';
-import { pressElement } from '../support/historyControls';
+import { pressByLabel, pressByTestId, pressElement } from '../support/buttons';
 import { createSessionEntries, playCarelessExam, playEmptyExam } from '../support/playedSessions';
 import { flushPromises } from '../support/renderApp';
-import {
-  LAYOUT_WIDTH,
-  layOutViews,
-  pressLabelled,
-  renderStoredResults,
-} from '../support/resultsControls';
+import { LAYOUT_WIDTH, layOutViews, renderStoredResults } from '../support/resultsControls';
 
 let session;
 let app;
@@ -35,7 +30,7 @@ async function openReplayWith(element) {
 
 async function openLastMoment(eventType) {
   app = await renderStoredResults([session]);
-  await pressElement(screen.getByTestId(`timeline-filter-${eventType}`));
+  await pressByTestId(`timeline-filter-${eventType}`);
   await openReplayWith(screen.getAllByTestId('timeline-row').at(-1));
 }
 
@@ -58,7 +53,7 @@ describe('a replay opened from the start', () => {
 
   test('keeps the screen on only while it plays', async () => {
     expect(screen.UNSAFE_queryByType(KeepAwake)).not.toBeNull();
-    await pressLabelled('Pause');
+    await pressByLabel('Pause');
     expect(screen.UNSAFE_queryByType(KeepAwake)).toBeNull();
   });
 
@@ -70,15 +65,15 @@ describe('a replay opened from the start', () => {
 
   test('holds its position while paused and continues from it', async () => {
     await app.advanceTime(1000);
-    await pressLabelled('Pause');
+    await pressByLabel('Pause');
     await app.advanceTime(5000);
-    await pressLabelled('Play');
+    await pressByLabel('Play');
     await app.advanceTime(1000);
     expect(getPositionMs()).toBe(2000);
   });
 
   test('plays faster after a tap on the speed', async () => {
-    await pressLabelled('Speed 1 times');
+    await pressByLabel('Speed 1 times');
     await app.advanceTime(1000);
     expect(getPositionMs()).toBe(2000);
   });
@@ -91,7 +86,7 @@ describe('a replay opened from the start', () => {
 
   test('requests no frame once it is closed', async () => {
     await app.advanceTime(2000, 500);
-    await pressLabelled('Back');
+    await pressByLabel('Back');
     expect(app.clock.countPendingCallbacks()).toBe(0);
   });
 
@@ -102,7 +97,7 @@ describe('a replay opened from the start', () => {
   });
 
   test('stays paused after a drag that began paused', async () => {
-    await pressLabelled('Pause');
+    await pressByLabel('Pause');
     dragScrubberTo(0.5);
     await app.advanceTime(1000);
     expect(getPositionMs()).toBeCloseTo(session.elapsedMs / 2);
@@ -119,7 +114,7 @@ describe('a replay opened from the start', () => {
     dragScrubberTo(0.98);
     await app.advanceTime(10000, 500);
     expect(getPositionMs()).toBe(session.elapsedMs);
-    await pressLabelled('Play from the start');
+    await pressByLabel('Play from the start');
     expect(getPositionMs()).toBe(0);
   });
 
@@ -136,23 +131,23 @@ describe('a replay opened from the start', () => {
   });
 
   test('steps forward through the events, with the readouts of each', async () => {
-    await pressLabelled('Next event');
-    await pressLabelled('Next event');
+    await pressByLabel('Next event');
+    await pressByLabel('Next event');
     expect(screen.getByTestId('latest-event')).toHaveTextContent(/SpO₂ fell below 90%/);
     expect(screen.getByTestId('spo2-level')).toHaveTextContent('89');
   });
 
   test('steps back past the event that has only just played', async () => {
-    await pressLabelled('Next event');
-    await pressLabelled('Next event');
+    await pressByLabel('Next event');
+    await pressByLabel('Next event');
     await app.advanceTime(200);
-    await pressLabelled('Previous event');
+    await pressByLabel('Previous event');
     expect(screen.getByTestId('latest-event')).toHaveTextContent(/Patient sedated/);
   });
 
   test('goes back five seconds', async () => {
     await app.advanceTime(7000, 500);
-    await pressLabelled('Back 5 seconds');
+    await pressByLabel('Back 5 seconds');
     expect(getPositionMs()).toBe(2000);
   });
 });
@@ -185,7 +180,7 @@ describe('a replay opened from the timeline', () => {
     await openLastMoment('contact');
     await app.advanceTime(5000);
     const momentMs = getPositionMs();
-    await pressLabelled('Play');
+    await pressByLabel('Play');
     await app.advanceTime(1000);
     expect(getPositionMs()).toBe(momentMs + 1000);
   });
@@ -207,8 +202,8 @@ test.each([
   delete entries[replayKey];
   if (replayText) entries[replayKey] = replayText;
   await renderStoredResults([], { entries });
-  await pressLabelled('Replay');
+  await pressByLabel('Replay');
   expect(screen.getByText('No replay for this run')).toBeOnTheScreen();
-  await pressLabelled('Back to results');
+  await pressByLabel('Back to results');
   expect(screen.getByTestId('total-score')).toBeOnTheScreen();
 });

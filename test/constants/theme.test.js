@@ -10,7 +10,7 @@ import {
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_FONT_SIZE = 11;
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
-const GROUND_TOKENS = ['background', 'surface', 'surfaceMuted', 'panel', 'segmentTrack'];
+const BACKGROUND_TOKENS = ['background', 'surface', 'surfaceMuted', 'panel', 'segmentTrack'];
 
 /** WCAG 2 relative luminance. */
 function computeLuminance(hexColor) {
@@ -31,9 +31,12 @@ function expectLegible(colorPairs) {
 }
 
 describe.each(Object.entries(schemeColors))('the %s scheme', (_, colors) => {
-  test.each(['text', 'textSecondary', 'primaryText'])('%s is legible on every ground', (token) => {
-    expectLegible(GROUND_TOKENS.map((ground) => [colors[token], colors[ground]]));
-  });
+  test.each(['text', 'textSecondary', 'primaryText'])(
+    '%s is legible on every background',
+    (token) => {
+      expectLegible(BACKGROUND_TOKENS.map((background) => [colors[token], colors[background]]));
+    },
+  );
 
   test('button labels are legible', () => {
     expectLegible([

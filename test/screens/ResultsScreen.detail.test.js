@@ -3,14 +3,14 @@ import { screen, within } from '@testing-library/react-native';
 import { getNodeLabel } from '../../airway/tree';
 import EndoscopeView from '../../components/scope/EndoscopeView';
 import { getLesion } from '../../simulation/lesion';
-import { pressElement } from '../support/historyControls';
+import { pressByLabel, pressByTestId, pressElement } from '../support/buttons';
 import {
   playCarelessExam,
   playEmptyExam,
   playFullExam,
   playLongExam,
 } from '../support/playedSessions';
-import { pressLabelled, renderStoredResults } from '../support/resultsControls';
+import { renderStoredResults } from '../support/resultsControls';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
@@ -21,7 +21,7 @@ beforeAll(() => {
 });
 
 const getRows = () => screen.getAllByTestId('timeline-row');
-const pressFilter = (type) => pressElement(screen.getByTestId(`timeline-filter-${type}`));
+const pressFilter = (type) => pressByTestId(`timeline-filter-${type}`);
 
 describe('the airway card', () => {
   beforeEach(() => renderStoredResults([carelessExam]));
@@ -37,14 +37,14 @@ describe('the airway card', () => {
   });
 
   test('opens a missed segment in Free exploration', async () => {
-    await pressLabelled('See Left B6 in Free exploration');
+    await pressByLabel('See Left B6 in Free exploration');
     const exploration = within(screen.getByTestId('exploration-screen'));
     expect(exploration.getByTestId('current-node')).toHaveTextContent('Left B6');
   });
 
   test("opens the run's lesion in Free exploration", async () => {
     const site = getNodeLabel(carelessExam.case.lesionNodeId, 'en');
-    await pressLabelled(`See the lesion in Free exploration: ${site}`);
+    await pressByLabel(`See the lesion in Free exploration: ${site}`);
     const { channel } = screen.UNSAFE_getByType(EndoscopeView).props;
     expect(channel.getSnapshot().lesion).toEqual(getLesion(carelessExam.case));
   });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
-import airwayRecords from '../../assets/airway.json';
-import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';
-import { flushPromises, renderApp } from '../support/renderApp';
+import airwayRecords from '../../../assets/airway.json';
+import { createMemoryKeyValueStore } from '../../support/memoryKeyValueStore';
+import { flushPromises, renderApp } from '../../support/renderApp';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 

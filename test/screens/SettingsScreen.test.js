@@ -2,14 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import packageJson from '../../package.json';
-import { pressButton, pressElement } from '../support/historyControls';
+import { pressByName, pressByTestId, pressElement } from '../support/buttons';
 import { launchStores } from '../support/launchStores';
 import { flushPromises, renderApp } from '../support/renderApp';
 import { createRunEntries } from '../support/storedRuns';
 
 async function renderSettings(options) {
   const app = await renderApp(options);
-  await pressElement(screen.getByTestId('settings-tile'));
+  await pressByTestId('settings-tile');
   return app;
 }
 
@@ -66,8 +66,8 @@ test.each([
   ['Delete all', 0],
 ])('answering "Delete all history" with %s leaves %d runs', async (answer, expectedRunCount) => {
   const app = await renderSettings({ entries: createRunEntries([{}, {}]) });
-  await pressButton('Delete all history');
-  await pressButton(answer);
+  await pressByName('Delete all history');
+  await pressByName(answer);
   expect((await loadStoredState(app)).getRunIds()).toHaveLength(expectedRunCount);
 });
 

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createKey, filterKeys, RECORD_KINDS } from '../../storage/keys';
+import { createKey, RECORD_KINDS } from '../../storage/keys';
+import { pressByTestId, pressTwice } from '../support/buttons';
 import { renderHistory } from '../support/historyControls';
 import { createSessionEntries, playEmptyExam } from '../support/playedSessions';
-import { endExam, getDrawnSnapshot, pressButton, startCase } from '../support/procedureDriver';
+import { endExam, getDrawnSnapshot, startCase } from '../support/procedureDriver';
 import { flushPromises } from '../support/renderApp';
 import { openNewestRun, renderStoredResults } from '../support/resultsControls';
 
@@ -13,10 +14,6 @@ function getMountedScreens() {
   return screen
     .getAllByTestId(SCREEN_TEST_ID, { includeHiddenElements: true })
     .map(({ props }) => props.testID);
-}
-
-function countRecords({ keyValueStore }, kind) {
-  return filterKeys(Object.keys(keyValueStore.getEntries()), kind).length;
 }
 
 describe('after End exam', () => {
@@ -30,29 +27,25 @@ describe('after End exam', () => {
   });
 
   test('Back leads to Title, not into the finished case', async () => {
-    await pressButton('back-button');
+    await pressByTestId('back-button');
     expect(getMountedScreens()).toEqual(['title-screen']);
   });
 
   test('Retry same case starts the same case with one tap', async () => {
-    await pressButton('retry-button');
+    await pressByTestId('retry-button');
     expect(screen.getByTestId('elapsed-time')).toHaveTextContent('00:00');
     expect(getDrawnSnapshot().lesion).toEqual(lesion);
   });
 
   test('a double tap on Retry same case starts one case', async () => {
-    const button = screen.getByTestId('retry-button');
-    act(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
-    await flushPromises();
-    expect(countRecords(app, RECORD_KINDS.autosave)).toBe(1);
-    expect(countRecords(app, RECORD_KINDS.run)).toBe(1);
+    await pressTwice('retry-button');
+    expect(app.keyValueStore.readRecords(RECORD_KINDS.autosave)).toHaveLength(1);
+    expect(app.keyValueStore.readRecords(RECORD_KINDS.run)).toHaveLength(1);
+    expect(screen.getByTestId('advance-button')).toBeOnTheScreen();
   });
 
   test('a retried case is compared with the attempt before it', async () => {
-    await pressButton('retry-button');
+    await pressByTestId('retry-button');
     await app.advanceTime(3000, 1000);
     await endExam();
     expect(screen.getByText('Time +00:03')).toBeOnTheScreen();
@@ -60,20 +53,20 @@ describe('after End exam', () => {
 
   test('repeated retries leave one Results above Title', async () => {
     for (let attemptIndex = 0; attemptIndex < 3; attemptIndex += 1) {
-      await pressButton('retry-button');
+      await pressByTestId('retry-button');
       await endExam();
     }
     expect(getMountedScreens()).toEqual(['title-screen', 'results-screen']);
   });
 
   test('New case replaces Results with Case setup', async () => {
-    await pressButton('new-case-button');
+    await pressByTestId('new-case-button');
     expect(screen.getByTestId('begin-button')).toBeOnTheScreen();
     expect(getMountedScreens()).not.toContain('results-screen');
   });
 
   test('History replaces Results', async () => {
-    await pressButton('history-button');
+    await pressByTestId('history-button');
     expect(getMountedScreens()).toEqual(['title-screen', 'history-screen']);
   });
 });
@@ -88,7 +81,7 @@ describe('from History', () => {
 
   test('Back returns to History', async () => {
     await renderStoredResults([playEmptyExam()]);
-    await pressButton('back-button');
+    await pressByTestId('back-button');
     expect(getMountedScreens()).toEqual(['title-screen', 'history-screen']);
   });
 

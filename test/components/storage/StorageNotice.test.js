@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { RETRY_DELAY_MS } from '../../storage/writeQueue';
-import { pressButton, pressElement, renderHistory } from '../support/historyControls';
-import { renderApp } from '../support/renderApp';
+import { RETRY_DELAY_MS } from '../../../storage/writeQueue';
+import { pressByName, pressByTestId } from '../../support/buttons';
+import { renderHistory } from '../../support/historyControls';
+import { renderApp } from '../../support/renderApp';
 
 const UNREADABLE_ENTRIES = { 'run:truncated': '{"sche', 'run:newer': '{"schemaVersion":2}' };
 
 async function failWrite() {
   const app = await renderApp({ settings: { language: 'ja' } });
   app.keyValueStore.setFull(true);
-  await pressElement(screen.getByTestId('language-en'));
+  await pressByTestId('language-en');
   return app;
 }
 
@@ -27,7 +28,7 @@ test('the notice closes itself, and Settings keeps the warning', async () => {
   const app = await failWrite();
   await app.advanceTime(10000);
   expect(screen.queryByTestId('storage-notice')).toBeNull();
-  await pressElement(screen.getByTestId('settings-tile'));
+  await pressByTestId('settings-tile');
   expect(screen.getByTestId('storage-warning')).toHaveTextContent(/Could not save/);
 });
 
@@ -38,7 +39,7 @@ test('unreadable records are counted in a notice at launch', async () => {
 
 test('once closed, the count is shown in History but not at each launch', async () => {
   const app = await renderApp({ entries: UNREADABLE_ENTRIES });
-  await pressButton('Close');
+  await pressByName('Close');
   app.unmount();
   await renderHistory({ keyValueStore: app.keyValueStore });
   expect(screen.queryByTestId('storage-notice')).toBeNull();
