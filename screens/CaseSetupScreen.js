@@ -13,12 +13,11 @@ import Screen from '../components/ui/Screen';
 import useLayout from '../components/ui/useLayout';
 import { spacing } from '../constants/theme';
 import { selectHasCompletedRun } from '../store/historySelectors';
-import { useHaptics, useHistory, useProcedure, useSettings } from '../store/StoreProvider';
+import { useHistory, useProcedure, useSettings } from '../store/StoreProvider';
 
 export default function CaseSetupScreen({ navigation }) {
   const { t } = useTranslation();
   const { isShort, isTablet } = useLayout();
-  const haptics = useHaptics();
   const openProcedure = useOpenProcedure();
   const beginCase = useProcedure((state) => state.beginCase);
   const labelsDefault = useSettings((state) => state.labelsDefault);
@@ -33,10 +32,7 @@ export default function CaseSetupScreen({ navigation }) {
     ...choices,
   };
 
-  function updateChoices(patch) {
-    haptics.playSelection();
-    setChoices({ ...choices, ...patch });
-  }
+  const updateChoices = (patch) => setChoices({ ...choices, ...patch });
 
   function handleBegin() {
     beginCase(options);

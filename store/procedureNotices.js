@@ -1,5 +1,5 @@
-const SHORT_DURATION_MS = 2500;
-const LONG_DURATION_MS = 5000;
+const SHORT_DURATION_MS = 2000;
+const LONG_DURATION_MS = 4000;
 
 /** A new notice replaces the one of its topic. Of the other topics, the earliest here survives. */
 const TOPICS_BY_PRIORITY = ['safety', 'cough', 'general'];

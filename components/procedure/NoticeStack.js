@@ -1,75 +1,58 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
-import { useProcedure } from '../../store/StoreProvider';
-import useAnatomyNames from '../anatomy/useAnatomyNames';
-import NoticeCard from './NoticeCard';
-import useCaseBrief from './useCaseBrief';
+import { radii, scopeColors, spacing } from '../../constants/theme';
+import { useTone } from '../ui/ColorScheme';
+import NoticeRow from './NoticeRow';
+import useNotices from './useNotices';
 
-/** On a smaller view, the earlier of two notices drops its detail to keep the lumen visible. */
+const FORMATS = [
+  { minViewSize: 500, iconSize: 22, alert: 'figure', title: 'heading', detail: 'body', padding: 8 },
+  {
+    minViewSize: 340,
+    iconSize: 16,
+    alert: 'label',
+    title: 'captionBold',
+    detail: 'micro',
+    padding: 4,
+  },
+  {
+    minViewSize: 0,
+    iconSize: 13,
+    alert: 'captionBold',
+    title: 'microBold',
+    detail: 'micro',
+    padding: 2,
+  },
+];
+/** On a smaller view only the newest notice shows its detail, to keep the lumen visible. */
 const MIN_VIEW_SIZE_FOR_TWO_DETAILS = 340;
 
-/** Shows the recent notices along the bottom of the view, under the oversedation alert. */
-function NoticeStack({ viewSize }) {
-  const { t } = useTranslation();
-  const { getZoneName } = useAnatomyNames();
-  const notices = useProcedure((state) => state.notices);
-  const isOversedated = useProcedure((state) => state.readouts.isAdvanceBlocked);
-  // An unguided case has the brief in its status line, where a guided one has the instruction.
-  const isBriefDue = useProcedure(
-    ({ session, readouts }) => session.isGuided && !readouts.isInsertionStarted,
-  );
-  const caseBrief = useCaseBrief();
-  const visibleNotices = isOversedated ? notices.slice(-1) : notices;
-  const isFirstDetailHidden = notices.length > 1 && viewSize < MIN_VIEW_SIZE_FOR_TWO_DETAILS;
-
-  function translateNotice(key, { zone, zones, ...params } = {}) {
-    return t(`procedure.notices.${key}`, {
-      ...params,
-      zone: zone && getZoneName(zone),
-      zones: zones?.map(getZoneName).join(t('common.listSeparator')),
-    });
-  }
+/** One caption along the bottom of the view. `onLayout` reports its size, which is 0 when empty. */
+function NoticeStack({ viewSize, onLayout }) {
+  const notices = useNotices();
+  const danger = useTone('danger');
+  const format = FORMATS.find(({ minViewSize }) => viewSize >= minViewSize);
+  const { padding } = format;
+  const captionStyle = {
+    gap: padding,
+    paddingVertical: padding,
+    paddingHorizontal: padding + spacing.xs,
+    borderColor: notices[0]?.isAlert ? danger.text : scopeColors.border,
+  };
 
   return (
-    <View style={styles.stack}>
-      {isOversedated && (
-        <NoticeCard
-          testID="oversedation-alert"
-          title={t('procedure.oversedation.title')}
-          detail={t('procedure.oversedation.advice')}
-          icon="warning"
-          tone="danger"
-          isAlert
-          viewSize={viewSize}
-        />
-      )}
-      {isBriefDue && !isOversedated && notices.length === 0 && (
-        <NoticeCard
-          testID="case-brief"
-          title={caseBrief}
-          icon="document-text"
-          tone="neutral"
-          viewSize={viewSize}
-        />
-      )}
-      {visibleNotices.map(({ expiresAtMs, key, params, hasDetail, icon, tone }, index) => (
-        <NoticeCard
-          key={`${key}-${expiresAtMs}`}
-          testID="notice"
-          title={translateNotice(key, params)}
-          detail={
-            hasDetail &&
-            !(isFirstDetailHidden && index === 0) &&
-            translateNotice(`${key}Detail`, params)
-          }
-          icon={icon}
-          tone={tone}
-          viewSize={viewSize}
-        />
-      ))}
+    <View style={styles.anchor}>
+      <View onLayout={onLayout} style={notices.length > 0 && [styles.caption, captionStyle]}>
+        {notices.map((notice) => (
+          <NoticeRow
+            key={notice.id}
+            notice={notice}
+            format={format}
+            isDetailShown={notice === notices.at(-1) || viewSize >= MIN_VIEW_SIZE_FOR_TWO_DETAILS}
+          />
+        ))}
+      </View>
     </View>
   );
 }
@@ -77,13 +60,18 @@ function NoticeStack({ viewSize }) {
 export default memo(NoticeStack);
 
 const styles = StyleSheet.create({
-  stack: {
+  anchor: {
     position: 'absolute',
     left: 0,
     right: 0,
     bottom: 0,
     alignItems: 'center',
-    gap: spacing.xs,
     pointerEvents: 'none',
+  },
+  caption: {
+    maxWidth: '100%',
+    borderRadius: radii.sm,
+    borderWidth: 1,
+    backgroundColor: scopeColors.surfaceMuted,
   },
 });

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { useProcedure } from '../../store/StoreProvider';
@@ -17,6 +17,10 @@ function ProcedureView({ size }) {
     readouts.state === 'biopsied' ? null : readouts.biopsyCue,
   );
   const steeringHint = useSteeringHint();
+  const [captionSize, setCaptionSize] = useState(null);
+  const handleCaptionLayout = useCallback(({ nativeEvent: { layout } }) => {
+    setCaptionSize(layout.height > 0 ? { width: layout.width, height: layout.height } : null);
+  }, []);
 
   return (
     <View>
@@ -31,8 +35,9 @@ function ProcedureView({ size }) {
         isLesionMarked={isLesionMarked}
         aimCue={biopsyCue}
         steeringHint={steeringHint}
+        captionSize={captionSize}
       />
-      <NoticeStack viewSize={size} />
+      <NoticeStack viewSize={size} onLayout={handleCaptionLayout} />
     </View>
   );
 }

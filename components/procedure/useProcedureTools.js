@@ -37,18 +37,18 @@ export default function useProcedureTools({ onEndExamPress }) {
   });
 
   return [
-    createTool(
-      'spray',
-      'info',
-      isInsertionStarted
+    createTool('spray', 'info', {
+      captionLineCount: 2,
+      ...(isInsertionStarted
         ? {
             caption: listSprayZones(getShortZoneName),
             accessibilityLabel: `${t('procedure.tools.spray')}: ${listSprayZones(getZoneName)}`,
           }
-        : { label: t('procedure.tools.sprayThroat'), caption: null },
-    ),
+        : { label: t('procedure.tools.sprayThroat') }),
+    }),
     createTool('midazolam', 'violet', {
       caption: t('procedure.tools.midazolamDose'),
+      captionLineCount: 1,
       isDisabled: !canDose,
       onDisabledPress: () => explainRefusal('doseLocked'),
     }),

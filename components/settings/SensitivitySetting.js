@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SENSITIVITY_RANGE } from '../../storage/schemas/settings';
 import AppText from '../ui/AppText';
+import useChoiceHandler from '../ui/useChoiceHandler';
 import SettingRow from './SettingRow';
 import Slider from './Slider';
 import useSetting from './useSetting';
@@ -9,6 +10,7 @@ import useSetting from './useSetting';
 export default function SensitivitySetting() {
   const { t } = useTranslation();
   const [sensitivity, setSensitivity] = useSetting('sensitivity');
+  const handleChoice = useChoiceHandler(sensitivity, setSensitivity);
   const label = t('settings.sensitivity.label');
   const valueText = t('settings.sensitivity.value', { value: sensitivity.toFixed(1) });
   return (
@@ -32,7 +34,7 @@ export default function SensitivitySetting() {
           decrement: t('settings.sensitivity.decrease'),
           increment: t('settings.sensitivity.increase'),
         }}
-        onChange={setSensitivity}
+        onChange={handleChoice}
       />
     </SettingRow>
   );

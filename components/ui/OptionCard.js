@@ -7,6 +7,7 @@ import Icon from './Icon';
 import IconTile from './IconTile';
 import LabelBlock from './LabelBlock';
 import OctagonImage from './OctagonImage';
+import useChoiceHandler from './useChoiceHandler';
 
 /** One choice of a radio group, led by an `image` source or an `icon` name. */
 export default function OptionCard({
@@ -18,16 +19,19 @@ export default function OptionCard({
   icon,
   tone,
   isSelected,
+  onPress,
   style,
   ...touchableProps
 }) {
   const colors = useColors();
+  const handleChoice = useChoiceHandler(isSelected, () => onPress());
   return (
     <Card
       accessibilityRole="radio"
       accessibilityLabel={title}
       accessibilityHint={description}
       aria-checked={isSelected}
+      onPress={() => handleChoice(true)}
       style={[
         styles.card,
         isImageAbove && styles.column,

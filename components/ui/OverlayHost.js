@@ -1,5 +1,10 @@
 import { createContext, useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
+
+import { durationsMs } from '../../constants/theme';
+
+const EXITING = FadeOut.duration(durationsMs.short);
 
 /** Holds `setOverlay(id, overlay)`, where `overlay` is `{ element, onDismiss }` or null. */
 export const OverlayContext = createContext(null);
@@ -41,14 +46,15 @@ export default function OverlayHost({ isFocused = true, children }) {
         {children}
       </View>
       {entries.map(([id, { element }]) => (
-        <View
+        <Animated.View
           key={id}
+          exiting={EXITING}
           collapsable={false}
           aria-hidden={id !== topId}
           style={StyleSheet.absoluteFill}
         >
           {element}
-        </View>
+        </Animated.View>
       ))}
     </OverlayContext>
   );

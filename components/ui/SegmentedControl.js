@@ -4,12 +4,14 @@ import { MIN_TOUCH_TARGET, radii, shadows, spacing } from '../../constants/theme
 import AppText from './AppText';
 import { useColors } from './ColorScheme';
 import Touchable from './Touchable';
+import useChoiceHandler from './useChoiceHandler';
 
 const TRACK_INSET = 3;
 
 /** `options` is a list of `{ value, label, accessibilityLabel?, testID? }`. */
 export default function SegmentedControl({ options, value, onChange, style, ...viewProps }) {
   const colors = useColors();
+  const handleChoice = useChoiceHandler(value, onChange);
   return (
     <View
       accessibilityRole="radiogroup"
@@ -25,7 +27,7 @@ export default function SegmentedControl({ options, value, onChange, style, ...v
             accessibilityLabel={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
             testID={option.testID}
-            onPress={() => onChange(option.value)}
+            onPress={() => handleChoice(option.value)}
             style={styles.segment}
           >
             {isSelected && (

@@ -6,6 +6,7 @@ import { useColors } from './ColorScheme';
 import IconTile from './IconTile';
 import LabelBlock from './LabelBlock';
 import Touchable from './Touchable';
+import useChoiceHandler from './useChoiceHandler';
 import useLayout from './useLayout';
 
 const THUMB_SIZE = 24;
@@ -15,6 +16,7 @@ const THUMB_TRAVEL = 20;
 /** A setting whose whole row is the switch. It has no padding: put it in a `Card`. */
 export default function ToggleRow({ icon, tone, label, description, value, onChange, testID }) {
   const colors = useColors();
+  const handleChoice = useChoiceHandler(value, onChange);
   const { isCompact } = useLayout();
   const isMotionReduced = useReducedMotion();
   const thumbStyle = {
@@ -30,7 +32,7 @@ export default function ToggleRow({ icon, tone, label, description, value, onCha
       accessibilityHint={description}
       aria-checked={value}
       testID={testID}
-      onPress={() => onChange(!value)}
+      onPress={() => handleChoice(!value)}
       style={styles.row}
     >
       {icon && !isCompact && <IconTile icon={icon} tone={tone} />}

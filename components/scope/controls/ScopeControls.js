@@ -10,7 +10,8 @@ import ToolButton from './ToolButton';
 /**
  * The pad, the ring, the holds and the tool rail, each at its rectangle of the scope layout.
  * `highlightedControl` is 'pad', 'ring', 'advance', 'withdraw' or the key of a tool. A tool is
- * `{ key, icon, label, caption, onPress, isDisabled, onDisabledPress, variant, testID }`.
+ * `{ key, icon, label, caption, captionLineCount, onPress, isDisabled, onDisabledPress, variant,
+ * testID }`.
  */
 export default function ScopeControls({
   channel,

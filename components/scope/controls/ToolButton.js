@@ -4,27 +4,19 @@ import { radii, scopeColors, typography } from '../../../constants/theme';
 import AppText from '../../ui/AppText';
 import TapArea from '../TapArea';
 import Highlight from './Highlight';
-import { countLines, wrapList } from './toolText';
+import { wrapList } from './toolText';
 
-const ICON_HEIGHTS = { micro: 20, caption: 26 };
 const PADDING = 2;
 const MIN_WIDTH_FOR_LARGE_TEXT = 104;
 const DISABLED_ICON_OPACITY = 0.4;
 
-/** One tool of the rail. The text has priority: the icon is omitted when both do not fit. */
 export default function ToolButton({ tool, frame, isHighlighted, isScreenDisabled }) {
   const { icon, label, caption, onPress, onDisabledPress, testID } = tool;
   const { isDisabled = false, variant = 'default', accessibilityLabel, accessibilityHint } = tool;
 
   const textVariant = frame.width < MIN_WIDTH_FOR_LARGE_TEXT ? 'micro' : 'caption';
-  const { fontSize, lineHeight } = typography[textVariant];
-  const textWidth = frame.width - 2 * PADDING;
-  const labelLineCount = countLines(label, fontSize, textWidth);
-  const captionLines = wrapList(caption ?? '', fontSize, textWidth);
-  const lineCount = labelLineCount + captionLines.length;
-  const maxLineCount = Math.floor(frame.height / lineHeight);
-  const hasRoomForIcon =
-    lineCount * lineHeight + ICON_HEIGHTS[textVariant] + PADDING <= frame.height;
+  const { fontSize } = typography[textVariant];
+  const captionLines = wrapList(caption ?? '', fontSize, frame.width - 2 * PADDING);
   const textProps = { variant: textVariant, align: 'center', allowFontScaling: false };
 
   return (
@@ -37,7 +29,7 @@ export default function ToolButton({ tool, frame, isHighlighted, isScreenDisable
       testID={testID}
       style={[styles.button, frame, styles[variant], isDisabled && styles.disabled]}
     >
-      {hasRoomForIcon && <View style={isDisabled && styles.disabledIcon}>{icon}</View>}
+      <View style={isDisabled && styles.disabledIcon}>{icon}</View>
       <AppText {...textProps} isSecondary={isDisabled}>
         {label}
       </AppText>
@@ -45,7 +37,6 @@ export default function ToolButton({ tool, frame, isHighlighted, isScreenDisable
         <AppText
           {...textProps}
           color={isDisabled ? scopeColors.textSecondary : scopeColors.primaryText}
-          numberOfLines={Math.max(maxLineCount - labelLineCount, 1)}
         >
           {captionLines.join('\n')}
         </AppText>

@@ -13,7 +13,10 @@ import useLabelLayout from './useLabelLayout';
 const NO_NODE_IDS = [];
 const PRESSABLE_KINDS = ['opening', 'glottis'];
 
-/** Everything that follows the image. It re-renders when the tip enters another node. */
+/**
+ * Everything that follows the image. It re-renders when the tip enters another node. Labels keep
+ * clear of a caption of `captionSize` at the middle of the bottom edge.
+ */
 function LabelOverlay({
   channel,
   viewSize,
@@ -23,6 +26,7 @@ function LabelOverlay({
   highlightedNodeId,
   isLesionMarked,
   hasAimCue,
+  captionSize,
   onOpeningPress,
 }) {
   const { t } = useTranslation();
@@ -37,9 +41,13 @@ function LabelOverlay({
       viewSize,
       items: nodeId ? createLabelItems({ nodeId, viewSize, ...options }, t) : [],
       anteriorSize: measureAnteriorMarker(viewSize, t).size,
-      reservedBoxes: hasAimCue ? [getAimCaptionBox(viewSize, t)] : [],
+      reservedBoxes: [
+        hasAimCue && getAimCaptionBox(viewSize, t),
+        captionSize && { ...captionSize, x: 0, y: (viewSize - captionSize.height) / 2 },
+      ].filter(Boolean),
     };
   }, [
+    captionSize,
     hasAimCue,
     highlightedNodeId,
     knownNodeIds,

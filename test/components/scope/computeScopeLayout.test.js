@@ -3,7 +3,7 @@ import { computeToolFrames } from '../../../components/scope/layout/railLayout';
 import { MIN_TOUCH_TARGET } from '../../../constants/theme';
 import { DEVICES } from '../../e2e/support/devices';
 
-const TOOLS = [{ caption: null }, { caption: '1 mg IV' }, {}, {}, {}];
+const TOOLS = [{ captionLineCount: 2 }, { captionLineCount: 1 }, {}, {}, {}];
 const CONTROL_NAMES = ['pad', 'ring', 'advance', 'withdraw'];
 const SLOT_NAMES = ['header', 'view', 'status', 'map'];
 const OTHER_DEVICES = [
@@ -89,7 +89,7 @@ describe.each([...Object.values(DEVICES), ...OTHER_DEVICES])('$name', (device) =
 
 test('a changing caption does not move the tools', () => {
   const { rail } = computeScopeLayout({ ...DEVICES['390x844'], hasTools: true });
-  const captionedTools = [{ caption: 'R main, L main' }, ...TOOLS.slice(1)];
+  const captionedTools = [{ ...TOOLS[0], caption: 'R main, L main' }, ...TOOLS.slice(1)];
 
   expect(computeToolFrames(rail, captionedTools)).toEqual(computeToolFrames(rail, TOOLS));
 });

@@ -4,7 +4,11 @@ import { createKey } from '../../../storage/keys';
 
 const LARGE_FONT_SCALE = 1.3;
 /** The texts of menu screens that opt out of the system text size. */
-const UNSCALED_TEXT_SELECTOR = '[data-testid="total-score"], [data-testid="total-score"] + *';
+const UNSCALED_TEXT_SELECTOR = [
+  '[data-testid="title-screen"] [role="heading"]:has(span)',
+  '[data-testid="total-score"]',
+  '[data-testid="total-score"] + *',
+].join();
 
 async function patchBundle(page, searchText, replacement) {
   await page.route('**/*.js', async (route) => {
