@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { loadAirway } from '../../airway/model';
 import { fonts } from '../../constants/theme';
 import { createStores, loadStores } from '../../store/createStores';
+import Ionicons from '../ui/Ionicons';
 
 const FONT_SOURCES = {
   [fonts.regular]: require('../../assets/fonts/NotoSansJP-Regular.ttf'),

@@ -1,6 +1,5 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-
 import { useColors } from './ColorScheme';
+import Ionicons from './Ionicons';
 
 /** A decorative Ionicons glyph. Screen readers skip it, so its control carries the label. */
 export default function Icon({ name, size = 20, color, style }) {

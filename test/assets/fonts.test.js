@@ -1,18 +1,13 @@
-import { execFileSync } from 'node:child_process';
-
 import { fonts, typography } from '../../constants/theme';
 import { listDisplayedCharacters } from '../../scripts/fonts/displayedCharacters';
-
-function readFontMetrics(family) {
-  const script = require.resolve('../support/printFontMetrics.mjs');
-  const fontPath = require.resolve(`../../assets/fonts/${family}.ttf`);
-  return JSON.parse(execFileSync(process.execPath, [script, fontPath], { encoding: 'utf8' }));
-}
+import { readFontMetrics } from '../support/fontMetrics';
 
 const displayedCharacters = listDisplayedCharacters();
 
 describe.each(Object.values(fonts))('%s', (family) => {
-  const { glyphs, lineHeightEm } = readFontMetrics(family);
+  const { glyphs, lineHeightEm } = readFontMetrics(
+    require.resolve(`../../assets/fonts/${family}.ttf`),
+  );
 
   test('covers every displayed character (otherwise run `npm run assets:fonts`)', () => {
     expect(displayedCharacters.filter((character) => !glyphs[character]).join('')).toBe('');
