@@ -14,13 +14,15 @@ const ORDERLY_MOVE_FRACTION = 0.7;
 const MIN_MOVE_COUNT_TO_JUDGE_ORDER = 5;
 const SLOW_EXAM_MS = 600000;
 
+/** `nodeId` is the site with the most contacts, or null when several share the highest count. */
 function describeContacts({ events, contactCount }) {
   const counts = new Map();
   for (const { nodeId } of filterEvents(events, 'contact')) {
     counts.set(nodeId, (counts.get(nodeId) ?? 0) + 1);
   }
-  const [[nodeId]] = [...counts].sort((first, second) => second[1] - first[1]);
-  return { count: contactCount, nodeId };
+  const maxCount = Math.max(...counts.values());
+  const leadingIds = [...counts.keys()].filter((nodeId) => counts.get(nodeId) === maxCount);
+  return { count: contactCount, nodeId: leadingIds.length === 1 ? leadingIds[0] : null };
 }
 
 function describeMisses({ events, biopsySuccess }, missReason) {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isBronchus } from '../../airway/tree';
@@ -24,12 +25,15 @@ export default function QuizQuestion({ mode, round, onBack }) {
   const { channel, tipNodeId } = quizScope;
   const isSearching = mode === 'find' && !isAnswered;
   const isInBronchus = isBronchus(tipNodeId);
+  const [refusedQuestion, setRefusedQuestion] = useState(null);
+  const outsideKey = refusedQuestion === question ? 'quiz.find.refused' : 'quiz.find.outside';
 
   const findTools = [
     createTool('confirm-location', 'location', {
       label: t('quiz.find.confirm'),
       variant: 'primary',
       isDisabled: !isInBronchus,
+      onDisabledPress: () => setRefusedQuestion(question),
       onPress: () => submitAnswer(getLocatedAnswer(channel.getSnapshot().scope, nodeId)),
     }),
     createTool('give-up', 'flag', {
@@ -76,7 +80,7 @@ export default function QuizQuestion({ mode, round, onBack }) {
       status={
         <BronchusStatus
           nodeId={nodeId}
-          message={t(isInBronchus ? 'quiz.find.inside' : 'quiz.find.outside')}
+          message={t(isInBronchus ? 'quiz.find.inside' : outsideKey)}
         />
       }
       map={showMiniMap && <MiniMap colorBy="visited" labelMode="none" currentNodeId={tipNodeId} />}

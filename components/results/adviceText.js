@@ -37,6 +37,7 @@ function translateParams(params, t, names) {
     zones?.length > MAX_FULL_ZONE_NAMES ? names.getShortZoneName : names.getZoneName;
   return {
     ...params,
+    context: nodeId === null ? 'scattered' : undefined,
     node: nodeId && names.getLabel(nodeId),
     nodes: nodeIds?.map(names.getLabel).join(separator),
     firstNode: nodeIds && names.getLabel(nodeIds[0]),

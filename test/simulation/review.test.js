@@ -98,6 +98,14 @@ describe('findings', () => {
     expect(getParams(session, 'fewContacts')).toEqual({ count: 1, nodeId: 'CARINA' });
   });
 
+  test('name no site when the contacts are spread evenly', () => {
+    const session = createSessionIn('CARINA');
+    driveIntoWall(session);
+    driveToNode(session, 'L_MAIN');
+    driveIntoWall(session);
+    expect(getParams(session, 'fewContacts')).toEqual({ count: 2, nodeId: null });
+  });
+
   test('name a lesion that was seen but not sampled', () => {
     const session = createTestSession();
     driveToLesion(session);

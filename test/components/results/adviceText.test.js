@@ -27,11 +27,11 @@ const SAMPLE_PARAMS = {
   slowExam: { elapsedMs: 700000 },
 };
 
-function describeSample(id, language) {
+function describeSample(id, language, params = SAMPLE_PARAMS[id]) {
   const i18n = createI18n(language);
   const wrapper = ({ children }) => <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
   const names = renderHook(useAnatomyNames, { wrapper }).result.current;
-  return describeFinding({ id, params: SAMPLE_PARAMS[id] }, i18n.t, names);
+  return describeFinding({ id, params }, i18n.t, names);
 }
 
 describe.each(LANGUAGES)('in %s', (language) => {
@@ -40,6 +40,11 @@ describe.each(LANGUAGES)('in %s', (language) => {
     expect(icon).toBeDefined();
     expect(`${title} ${message}`).not.toMatch(/results\.|{{|undefined|[RL]_/);
   });
+});
+
+test.each(['fewContacts', 'frequentContacts'])('%s names no site when none leads', (id) => {
+  const { message } = describeSample(id, 'en', { count: 4, nodeId: null });
+  expect(message).toMatch(/^4 wall contacts, at several sites\./);
 });
 
 test('missed segments are named, with the landmark of the first', () => {

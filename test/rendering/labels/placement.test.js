@@ -117,6 +117,18 @@ describe.each(['en', 'ja'])('in %s', (language) => {
       expect(unnamedNodes.map(({ id }) => id)).toEqual([]);
     },
   );
+
+  test.each([175, 208, 374])('a jump names all the siblings in a %i pt view', (viewSize) => {
+    const bronchi = getNamedBronchi();
+    const unnamedIds = bronchi.flatMap(({ id, parentId }) => {
+      const options = { viewSize, language, highlightedNodeId: id };
+      const { labels } = layOutStill(createViewpointScope(id), options);
+      return bronchi
+        .filter((sibling) => sibling.parentId === parentId && !labels[sibling.id])
+        .map((sibling) => sibling.id);
+    });
+    expect(unnamedIds).toEqual([]);
+  });
 });
 
 test('in a small view no label covers the lumen of its opening', () => {
