@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AirwayDiagram, { DIAGRAM_ASPECT_RATIO } from './AirwayDiagram';
 
@@ -15,9 +15,14 @@ export default function FittedDiagram({ maxHeight, ...diagramProps }) {
     <View
       testID="fitted-diagram"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={{ width: '100%', aspectRatio: DIAGRAM_ASPECT_RATIO, maxHeight: heightLimit }}
+      style={[styles.frame, { maxHeight: heightLimit }]}
     >
       {width > 0 && <AirwayDiagram width={width} height={height} {...diagramProps} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // When maxHeight applies, a phone narrows the frame to keep its aspect ratio. A browser does not.
+  frame: { width: '100%', aspectRatio: DIAGRAM_ASPECT_RATIO, alignSelf: 'center' },
+});
