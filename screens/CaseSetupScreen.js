@@ -55,7 +55,7 @@ export default function CaseSetupScreen({ navigation }) {
       isCompact={isShort}
       testID="begin-button"
       onPress={handleBegin}
-      style={[isShort && styles.headerButton, isTablet && styles.tabletButton]}
+      style={isShort && styles.headerButton}
     />
   );
 
@@ -93,5 +93,4 @@ export default function CaseSetupScreen({ navigation }) {
 const styles = StyleSheet.create({
   headerButton: { minWidth: 160 },
   tabletContent: { gap: spacing.xl },
-  tabletButton: { width: 420, alignSelf: 'center' },
 });

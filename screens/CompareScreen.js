@@ -44,7 +44,7 @@ export default function CompareScreen({ navigation }) {
       onBack={navigation.goBack}
     >
       {isLandscape ? (
-        <Columns>
+        <Columns needsWideColumns>
           {figure}
           <>
             {pairRows}

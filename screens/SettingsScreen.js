@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import AboutGroup from '../components/settings/AboutGroup';
@@ -11,16 +10,13 @@ import SettingsGroup from '../components/settings/SettingsGroup';
 import ToggleSetting from '../components/settings/ToggleSetting';
 import Columns from '../components/ui/Columns';
 import Screen from '../components/ui/Screen';
-import useLayout from '../components/ui/useLayout';
 import { LEVER_DIRECTIONS, OPERATOR_POSITIONS } from '../storage/schemas/settings';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
-  // Half of a small phone's width is too narrow for a row with a switch.
-  const Layout = useLayout().isCompact ? Fragment : Columns;
   return (
     <Screen testID="settings-screen" title={t('settings.title')} onBack={navigation.goBack}>
-      <Layout>
+      <Columns needsWideColumns>
         <>
           <SettingsGroup title={t('settings.sections.display')}>
             <LanguageSetting />
@@ -49,7 +45,7 @@ export default function SettingsScreen({ navigation }) {
           <DisclaimerGroup />
           <AboutGroup />
         </>
-      </Layout>
+      </Columns>
     </Screen>
   );
 }

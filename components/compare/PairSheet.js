@@ -3,25 +3,31 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIDES } from '../../airway/tree';
 import { scopeColors, spacing } from '../../constants/theme';
-import { clamp } from '../../utils/math';
 import ColorScheme from '../ui/ColorScheme';
-import Sheet from '../ui/Sheet';
+import Sheet, { MAX_SHEET_WIDTH } from '../ui/Sheet';
 import useLayout from '../ui/useLayout';
 import DifferenceList from './DifferenceList';
 import PairView from './PairView';
 
-const VIEW_SIZE = { min: 140, max: 340 };
-/** Points of the window's height that the sheet needs besides the views. */
-const CHROME_HEIGHT = 210;
+const BAND_PADDING = spacing.sm;
+/** In landscape on a phone, the names and the button stand beside each view. */
+const SIDE_CAPTION_WIDTH = 112;
+/** Points of the window's height that the sheet needs besides such a view. */
+const SHORT_CHROME_HEIGHT = 130;
+
+function computeViewSize({ width, height, isShort }) {
+  const columnWidth = (Math.min(width, MAX_SHEET_WIDTH) - 2 * BAND_PADDING - spacing.sm) / 2;
+  return Math.floor(
+    isShort
+      ? Math.min(columnWidth - SIDE_CAPTION_WIDTH, height - SHORT_CHROME_HEIGHT)
+      : columnWidth,
+  );
+}
 
 /** The right and left endoscopic views of `pair`, side by side, on a scope screen's colours. */
 export default function PairSheet({ pair, onOpen, onDismiss }) {
   const { t } = useTranslation();
-  const { width, height } = useLayout();
-  const columnWidth = (width - 3 * spacing.sm) / 2;
-  const size = Math.floor(
-    clamp(Math.min(columnWidth, height - CHROME_HEIGHT), VIEW_SIZE.min, VIEW_SIZE.max),
-  );
+  const size = computeViewSize(useLayout());
 
   return (
     <ColorScheme scheme="scope">
@@ -48,7 +54,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.sm,
     marginHorizontal: -spacing.lg,
-    padding: spacing.sm,
+    padding: BAND_PADDING,
     backgroundColor: scopeColors.background,
   },
 });

@@ -9,11 +9,13 @@ import useAnatomyNames from '../anatomy/useAnatomyNames';
 import StillView from '../scope/StillView';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
+import useLayout from '../ui/useLayout';
 
 /** One side of a pair: the labelled view at the branch point of `viewNodeId`, named as `nodeId`. */
 export default function PairView({ side, nodeId, viewNodeId, size, onOpen }) {
   const { t } = useTranslation();
   const { getLabel } = useAnatomyNames();
+  const { isShort } = useLayout();
   const operatorPosition = useSettings((settings) => settings.operatorPosition);
   const scope = useMemo(
     () => createViewpointScope(viewNodeId, { operatorPosition }),
@@ -21,33 +23,41 @@ export default function PairView({ side, nodeId, viewNodeId, size, onOpen }) {
   );
 
   return (
-    <View style={styles.column}>
-      <AppText variant="microBold" isSecondary>
-        {t(`anatomy.lungs.${side}`)}
-      </AppText>
+    <View style={[styles.side, isShort && styles.row]}>
       <StillView
         testID={`pair-view-${side}`}
         scope={scope}
         size={size}
         highlightedNodeId={nodeId === viewNodeId ? nodeId : null}
       />
-      <AppText variant="captionBold" align="center" style={styles.name}>
-        {getLabel(nodeId)}
-      </AppText>
-      <Button
-        isCompact
-        label={t('explore.comparison.openScope')}
-        accessibilityLabel={t('explore.comparison.openScopeLabel', { node: getLabel(nodeId) })}
-        testID={`open-scope-${side}`}
-        onPress={() => onOpen({ nodeId, viewNodeId })}
-        style={styles.button}
-      />
+      <View style={[styles.caption, isShort ? styles.captionBeside : styles.captionBelow]}>
+        <View accessible style={!isShort && styles.names}>
+          <AppText variant="microBold" isSecondary align="center">
+            {t(`anatomy.lungs.${side}`)}
+          </AppText>
+          <AppText variant="captionBold" align="center">
+            {getLabel(nodeId)}
+          </AppText>
+        </View>
+        <Button
+          isCompact
+          label={t('explore.comparison.openScope')}
+          accessibilityLabel={t('explore.comparison.openScopeLabel', { node: getLabel(nodeId) })}
+          testID={`open-scope-${side}`}
+          onPress={() => onOpen({ nodeId, viewNodeId })}
+          style={styles.button}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignItems: 'center', gap: spacing.sm },
-  name: { flexGrow: 1 },
-  button: { alignSelf: 'stretch' },
+  side: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  caption: { gap: spacing.sm },
+  captionBeside: { flex: 1 },
+  captionBelow: { flexGrow: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
+  names: { flexGrow: 1 },
+  button: { paddingHorizontal: spacing.xs },
 });

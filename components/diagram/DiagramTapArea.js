@@ -16,7 +16,7 @@ export default function DiagramTapArea({ geometry, onNodePress, onPressedChange,
   return (
     <Pressable
       accessible={false}
-      focusable={false}
+      tabIndex={-1}
       testID="diagram-tap-area"
       onPressIn={handlePressIn}
       onPressOut={() => onPressedChange(null)}

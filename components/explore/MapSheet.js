@@ -5,11 +5,12 @@ import Sheet from '../ui/Sheet';
 import useLayout from '../ui/useLayout';
 
 /** Points of the window's height that the sheet's header, padding and insets take. */
-const SHEET_CHROME_HEIGHT = 120;
+const SHEET_CHROME_HEIGHTS = { phone: 120, tablet: 200 };
 
 export default function MapSheet({ onDismiss, ...diagramProps }) {
   const { t } = useTranslation();
-  const { height } = useLayout();
+  const { height, isTablet } = useLayout();
+  const chromeHeight = SHEET_CHROME_HEIGHTS[isTablet ? 'tablet' : 'phone'];
   return (
     <Sheet
       isVisible
@@ -18,7 +19,7 @@ export default function MapSheet({ onDismiss, ...diagramProps }) {
       subtitle={t('explore.map.subtitle')}
       onDismiss={onDismiss}
     >
-      <FittedDiagram maxHeight={height - SHEET_CHROME_HEIGHT} {...diagramProps} />
+      <FittedDiagram maxHeight={height - chromeHeight} {...diagramProps} />
     </Sheet>
   );
 }

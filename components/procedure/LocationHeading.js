@@ -39,6 +39,7 @@ export default function LocationHeading() {
   const nameWidth = estimateTextWidth(name, typography[headingVariant].fontSize);
   const isNameTooWide =
     nameWidth > (isStacked ? width * STACKED_WRAP_CAPACITY : width - PILLS_WIDTH);
+  const pillStyle = width < PILLS_WIDTH ? styles.narrowPill : styles.pill;
 
   return (
     <View style={isStacked ? styles.stack : styles.row}>
@@ -55,12 +56,12 @@ export default function LocationHeading() {
         {name}
       </AppText>
       <View style={[styles.row, isStacked && styles.wrapping]}>
-        <SegmentCountPill testID="visited-count" visitedCount={visitedCount} style={styles.pill} />
+        <SegmentCountPill testID="visited-count" visitedCount={visitedCount} style={pillStyle} />
         <Pill
           testID="session-state"
           label={stateName}
           tone={STATE_TONES[sessionState]}
-          style={styles.pill}
+          style={pillStyle}
         />
       </View>
     </View>
@@ -73,4 +74,5 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.xs },
   name: { flex: 1 },
   pill: { paddingHorizontal: 6 },
+  narrowPill: { paddingHorizontal: spacing.xs },
 });

@@ -14,32 +14,26 @@ export default function NoticeRow({ notice, format, isDetailShown }) {
   useAnnouncement(detail ? `${title}\n${detail}` : title);
   const isWarning = tone === 'warning' || tone === 'danger';
   return (
-    <Animated.View entering={ENTERING} accessible testID={testID}>
-      <View style={styles.heading}>
-        <Icon name={icon} size={format.iconSize} color={tones[tone].onDark} />
+    <Animated.View entering={ENTERING} accessible testID={testID} style={styles.row}>
+      <Icon name={icon} size={format.iconSize} color={tones[tone].onDark} />
+      <View style={styles.texts}>
         <AppText
           variant={isAlert ? format.alert : format.title}
           tone={isWarning ? tone : undefined}
-          style={styles.title}
         >
           {title}
         </AppText>
+        {detail && isDetailShown ? (
+          <AppText variant={format.detail} color={tones.neutral.onDark}>
+            {detail}
+          </AppText>
+        ) : null}
       </View>
-      {detail && isDetailShown ? (
-        <AppText variant={format.detail} color={tones.neutral.onDark} align="center">
-          {detail}
-        </AppText>
-      ) : null}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-  },
-  title: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  texts: { flexShrink: 1 },
 });

@@ -7,7 +7,7 @@ import useCaseBrief from './useCaseBrief';
 /** Returns the translated notices to show over the view: at most two, the newest last. */
 export default function useNotices() {
   const { t } = useTranslation();
-  const { getZoneName } = useAnatomyNames();
+  const { getZoneName, getShortZoneName } = useAnatomyNames();
   const notices = useProcedure((state) => state.notices);
   const isOversedated = useProcedure((state) => state.readouts.isAdvanceBlocked);
   // An unguided case has the brief in its status line, where a guided one has the instruction.
@@ -20,7 +20,9 @@ export default function useNotices() {
     return t(`procedure.notices.${key}`, {
       ...params,
       zone: zone && getZoneName(zone),
-      zones: zones?.map(getZoneName).join(t('common.listSeparator')),
+      zones: zones
+        ?.map(zones.length > 1 ? getShortZoneName : getZoneName)
+        .join(t('common.listSeparator')),
     });
   }
 

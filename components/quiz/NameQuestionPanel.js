@@ -13,6 +13,8 @@ import Button from '../ui/Button';
 import Chip from '../ui/Chip';
 
 const MAP_WIDTH = { min: 70, max: 200, panelShare: 0.36 };
+/** A panel this tall shows a large map above the question. */
+const TALL_PANEL = { minHeight: 600, mapHeightShare: 0.42 };
 
 /** "Name it": the unlabelled route so far, and the choices. */
 export default function NameQuestionPanel({ choiceNodeIds, quizScope, onAnswer }) {
@@ -21,18 +23,22 @@ export default function NameQuestionPanel({ choiceNodeIds, quizScope, onAnswer }
   const { getLabel } = useAnatomyNames();
   const { tipNodeId, isApproaching, playApproach, skipApproach } = quizScope;
   const shortSide = Math.min(panel.width, panel.height);
+  const isTall = panel.height >= TALL_PANEL.minHeight;
+  const mapWidth = isTall
+    ? panel.height * TALL_PANEL.mapHeightShare
+    : clamp(shortSide * MAP_WIDTH.panelShare, MAP_WIDTH.min, MAP_WIDTH.max);
 
   return (
     <PanelCard testID="name-question">
-      <View style={styles.prompt}>
+      <View style={[styles.prompt, isTall && styles.tallPrompt]}>
         <AirwayDiagram
-          width={clamp(shortSide * MAP_WIDTH.panelShare, MAP_WIDTH.min, MAP_WIDTH.max)}
+          width={mapWidth}
           colorBy="visited"
           labelMode="none"
           visitedNodeIds={getRoute(tipNodeId).map((node) => node.id)}
           currentNodeId={tipNodeId}
         />
-        <View style={styles.promptText}>
+        <View style={isTall ? styles.tallPromptText : styles.promptText}>
           <AppText accessibilityRole="header" variant={isCompact ? 'label' : 'heading'}>
             {t(isApproaching ? 'quiz.name.approaching' : 'quiz.name.prompt')}
           </AppText>
@@ -64,6 +70,8 @@ export default function NameQuestionPanel({ choiceNodeIds, quizScope, onAnswer }
 const styles = StyleSheet.create({
   prompt: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   promptText: { flex: 1, alignItems: 'flex-start' },
+  tallPrompt: { flexDirection: 'column', justifyContent: 'center' },
+  tallPromptText: { alignItems: 'center' },
   choices: {
     flexGrow: 4,
     maxHeight: 240,

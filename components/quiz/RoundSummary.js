@@ -32,13 +32,14 @@ export default function RoundSummary({ subtitle, answers, onNodePress, onRestart
         label={t('common.done')}
         testID="round-done-button"
         onPress={onDone}
+        style={styles.action}
       />
       <Button
         isCompact={isShort}
         label={t('quiz.summary.again')}
         testID="another-round-button"
         onPress={onRestart}
-        style={styles.mainAction}
+        style={styles.action}
       />
     </View>
   );
@@ -85,5 +86,5 @@ export default function RoundSummary({ subtitle, answers, onNodePress, onRestart
 const styles = StyleSheet.create({
   score: { gap: spacing.xs },
   actions: { flexDirection: 'row', gap: spacing.sm },
-  mainAction: { flexGrow: 1 },
+  action: { flexGrow: 1 },
 });

@@ -8,7 +8,7 @@ import VitalsCard from './VitalsCard';
 
 export default function DebriefDetail({ run, review }) {
   return (
-    <Columns>
+    <Columns needsWideColumns>
       <>
         <AirwayCard run={run} />
         <InspectionCard inspection={review.inspection} />

@@ -12,7 +12,6 @@ import useLayout from '../ui/useLayout';
 
 /** Small enough for the three buttons to share one row on the narrowest phone. */
 const BUTTON_GAP = 6;
-const TABLET_ROW_WIDTH = 600;
 
 function getSizeStyle({ isCompact, isShort }) {
   if (isCompact) return { paddingHorizontal: isShort ? spacing.sm : spacing.xs };
@@ -38,7 +37,7 @@ export default function ResultsActions({ run, isReadOnly }) {
   }
 
   return (
-    <View style={[styles.row, layout.isTablet && styles.tabletRow]}>
+    <View style={styles.row}>
       <Button
         label={t('results.actions.retry')}
         testID="retry-button"
@@ -69,7 +68,6 @@ export default function ResultsActions({ run, isReadOnly }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: BUTTON_GAP },
-  tabletRow: { width: TABLET_ROW_WIDTH, alignSelf: 'center' },
   secondaryGroup: { flexGrow: 1, flexDirection: 'row', gap: BUTTON_GAP },
   button: { flexGrow: 1, paddingHorizontal: spacing.md },
   tall: { minHeight: 52 },

@@ -19,7 +19,7 @@ export default function ScoreRing({ total, size, color }) {
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
   const fontSize = Math.round(size * TOTAL_FONT_FRACTION);
-  const totalStyle = { fontSize, lineHeight: fontSize + spacing.sm };
+  const totalStyle = { fontSize, lineHeight: fontSize + spacing.xs };
 
   return (
     <View
@@ -51,5 +51,5 @@ export default function ScoreRing({ total, size, color }) {
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },
-  maximum: { marginTop: -spacing.xs, marginBottom: spacing.xs },
+  maximum: { marginBottom: spacing.xs },
 });

@@ -7,6 +7,9 @@ const MAX_TAP_DURATION_MS = 10000;
 const PRESSED_OPACITY = 0.72;
 const PRESSED_SCALE = 0.96;
 
+/** A browser follows a touch with a click, which would land on a dialog that the tap opened. */
+const preventEmulatedClick = (event) => event.preventDefault();
+
 /**
  * A button built on a tap gesture, which, unlike `Pressable`, fires while another finger is down.
  * While `isDisabled`, a tap calls `onDisabledPress` instead of `onPress`.
@@ -43,6 +46,7 @@ export default function TapArea({
         role="button"
         aria-disabled={isDisabled}
         {...createActivationProps(handlePress)}
+        onTouchEnd={preventEmulatedClick}
         testID={testID}
         style={[style, pressedStyle]}
         {...viewProps}

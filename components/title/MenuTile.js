@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import AppText from '../ui/AppText';
@@ -23,6 +23,9 @@ function getFormatName({ isTablet, isCompact, isShort }) {
 export default function MenuTile({ icon, tone, label, caption, onPress, testID }) {
   const formatName = getFormatName(useLayout());
   const { iconSize, labelVariant, captionVariant } = TILE_FORMATS[formatName];
+  // The narrowest tile has room for its icon or for enlarged text, not for both.
+  const { fontScale } = useWindowDimensions();
+  const hasIcon = formatName !== 'compactShort' || fontScale <= 1;
   return (
     <Card
       accessibilityLabel={label}
@@ -31,7 +34,7 @@ export default function MenuTile({ icon, tone, label, caption, onPress, testID }
       onPress={onPress}
       style={[styles.tile, styles[formatName]]}
     >
-      <IconTile icon={icon} tone={tone} size={iconSize} />
+      {hasIcon && <IconTile icon={icon} tone={tone} size={iconSize} />}
       <View style={styles.texts}>
         <AppText variant={labelVariant}>{label}</AppText>
         {captionVariant && (

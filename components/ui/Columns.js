@@ -4,13 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import useLayout from './useLayout';
 
-/** Each child is one column on tablets and in landscape. Otherwise the children are stacked. */
-export default function Columns({ style, children }) {
-  const { isWide } = useLayout();
+/**
+ * Each child is one column on tablets and in landscape. Otherwise the children are stacked.
+ * `needsWideColumns` stacks them on a small phone in landscape too.
+ */
+export default function Columns({ needsWideColumns = false, style, children }) {
+  const { isWide, isCompact } = useLayout();
+  const isRow = isWide && !(needsWideColumns && isCompact);
   return (
-    <View style={[isWide ? styles.row : styles.stack, style]}>
+    <View style={[isRow ? styles.row : styles.stack, style]}>
       {Children.toArray(children).map((child) => (
-        <View key={child.key} style={[styles.stack, isWide && styles.column]}>
+        <View key={child.key} style={[styles.stack, isRow && styles.column]}>
           {child}
         </View>
       ))}

@@ -24,7 +24,7 @@ export default function Overlay({ title, testID, onDismiss, frameStyle, panelSty
         >
           <Pressable
             accessible={false}
-            focusable={false}
+            tabIndex={-1}
             testID="overlay-scrim"
             onPress={() => onDismiss?.()}
             style={styles.scrim}

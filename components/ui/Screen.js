@@ -6,7 +6,7 @@ import ColorScheme from './ColorScheme';
 import ScreenHeader from './ScreenHeader';
 import useLayout from './useLayout';
 
-const MAX_WIDTH = { narrow: 600, wide: 1120 };
+const MAX_WIDTH = { narrow: 600, wide: 1120, footer: 600 };
 
 /**
  * A menu screen inside the safe area: a header, a body that spaces its children, and a fixed
@@ -37,7 +37,7 @@ export default function Screen({
   const frame = {
     backgroundColor: schemeColors[scheme].background,
     paddingTop: insets.top + (isTablet ? spacing.xl : spacing.sm),
-    paddingBottom: isTablet ? insets.bottom + spacing.lg : insets.bottom,
+    paddingBottom: isTablet ? insets.bottom + spacing.sm : insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -64,7 +64,13 @@ export default function Screen({
         ) : (
           <View style={[column, styles.fill, styles.fixedContent, contentStyle]}>{children}</View>
         )}
-        {footer ? <View style={[column, { paddingVertical: barPadding }]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, { borderColor: schemeColors[scheme].border }]}>
+            <View style={[column, { maxWidth: MAX_WIDTH.footer, paddingVertical: barPadding }]}>
+              {footer}
+            </View>
+          </View>
+        ) : null}
       </View>
     </ColorScheme>
   );
@@ -74,5 +80,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
   scrollContent: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.md },
+  footer: { borderTopWidth: StyleSheet.hairlineWidth },
   fixedContent: { gap: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, shadows, spacing } from '../../constants/theme';
@@ -9,19 +9,22 @@ import Overlay from './Overlay';
 import ScreenHeader from './ScreenHeader';
 import useLayout from './useLayout';
 
-/** A panel at the bottom edge with a close button, a scrolling body and a fixed `footer`. */
+export const MAX_SHEET_WIDTH = 720;
+
+/** A panel with a close button and a scrolling body: at the bottom edge, or centred on a tablet. */
 export default function Sheet({ isVisible, ...panelProps }) {
   return isVisible ? <SheetPanel {...panelProps} /> : null;
 }
 
-function SheetPanel({ title, subtitle, onDismiss, footer, testID, children }) {
+function SheetPanel({ title, subtitle, onDismiss, testID, children }) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { isShort } = useLayout();
+  const { isShort, isTablet } = useLayout();
   const frame = {
-    justifyContent: 'flex-end',
+    justifyContent: isTablet ? 'center' : 'flex-end',
     paddingTop: insets.top + (isShort ? spacing.sm : spacing.xl),
+    paddingBottom: isTablet ? insets.bottom + spacing.xl : 0,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -32,7 +35,11 @@ function SheetPanel({ title, subtitle, onDismiss, footer, testID, children }) {
       testID={testID}
       onDismiss={onDismiss}
       frameStyle={frame}
-      panelStyle={[styles.panel, { backgroundColor: colors.sheet, paddingBottom: insets.bottom }]}
+      panelStyle={[
+        styles.panel,
+        { backgroundColor: colors.sheet },
+        isTablet ? styles.centeredPanel : { paddingBottom: insets.bottom },
+      ]}
     >
       <ScreenHeader
         title={title}
@@ -54,7 +61,6 @@ function SheetPanel({ title, subtitle, onDismiss, footer, testID, children }) {
       >
         {children}
       </ScrollView>
-      {footer ? <View style={[styles.bar, styles.shortBar]}>{footer}</View> : null}
     </Overlay>
   );
 }
@@ -62,12 +68,13 @@ function SheetPanel({ title, subtitle, onDismiss, footer, testID, children }) {
 const styles = StyleSheet.create({
   panel: {
     width: '100%',
-    maxWidth: 720,
+    maxWidth: MAX_SHEET_WIDTH,
     flexShrink: 1,
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
     boxShadow: shadows.panel,
   },
+  centeredPanel: { borderRadius: radii.lg, paddingBottom: spacing.sm },
   bar: { padding: spacing.lg },
   shortBar: { paddingVertical: spacing.sm },
   scroll: { flexGrow: 0 },

@@ -3,7 +3,7 @@ import { stackHolds } from './portraitLayouts';
 import { FILL, fitSquare, splitColumns, splitRows } from './rectangles';
 
 // All sizes are in points. Phone columns grow from NARROW to WIDE with the available width.
-const NARROW = { width: 560, pad: 46, ring: 88, status: 118, rail: 86, gap: 4 };
+const NARROW = { width: 560, pad: 44, ring: 86, status: 122, rail: 86, gap: 4 };
 const WIDE = { width: 830, pad: 68, ring: 132, status: 160, rail: 96, gap: 8 };
 const PHONE_HEADER_HEIGHT = 46;
 const HOLDS_HEIGHT = { share: 0.4, min: 108, max: 170 };

@@ -2,7 +2,7 @@ import { MIN_TOUCH_TARGET, spacing, typography } from '../../../constants/theme'
 import { clamp } from '../../../utils/math';
 import { splitRows } from './rectangles';
 
-const MAX_TOOL_HEIGHT = 96;
+const MAX_TOOL_HEIGHT = 88;
 /** The icon, the label and the padding. */
 const UNCAPTIONED_CONTENT_HEIGHT = 34;
 const MIN_GAP = 3;

@@ -49,6 +49,10 @@ async function createUser(page, language) {
   };
 }
 
+function waitForState(page, { testID }) {
+  return page.getByTestId(testID).filter({ visible: true }).first().waitFor();
+}
+
 /** Launches the app and goes to the state of `variant`. Drawing is skipped and the clock stopped. */
 export async function openVariant(page, { state, language, hasLargeText }) {
   await page.clock.install();
@@ -65,7 +69,7 @@ export async function openVariant(page, { state, language, hasLargeText }) {
 
   const user = await createUser(page, language);
   await state.open?.(user);
-  if (!state.act) await page.getByTestId(state.testID).first().waitFor();
+  if (!state.act) await waitForState(page, state);
   await user.stopClock();
   await state.act?.(user);
 }
@@ -96,5 +100,5 @@ async function waitForLayout(page) {
 export async function showOnDevice(page, { state }, device) {
   await emulateDevice(page, device);
   await waitForLayout(page);
-  await page.getByTestId(state.testID).filter({ visible: true }).first().waitFor();
+  await waitForState(page, state);
 }
