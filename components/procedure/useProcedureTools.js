@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { tones } from '../../constants/theme';
@@ -20,43 +21,57 @@ export default function useProcedureTools({ onEndExamPress }) {
   const canDose = useProcedure(({ readouts }) => readouts.canDose);
   const canBiopsy = useProcedure(({ readouts }) => readouts.canBiopsy);
 
-  const listSprayZones = (getName) => sprayZones.map(getName).join(t('common.listSeparator'));
-  const createTool = (key, tone, options) => ({
-    key,
-    testID: `${key === 'endExam' ? 'end-exam' : key}-button`,
-    label: t(`procedure.tools.${key}`),
-    icon: (
-      <ToolIcon
-        name={key}
-        size={isTablet ? ICON_SIZES.tablet : ICON_SIZES.phone}
-        color={tones[tone].onDark}
-      />
-    ),
-    onPress: () => applyTool(key),
-    ...options,
-  });
+  return useMemo(() => {
+    const listSprayZones = (getName) => sprayZones.map(getName).join(t('common.listSeparator'));
+    const createTool = (key, tone, options) => ({
+      key,
+      testID: `${key === 'endExam' ? 'end-exam' : key}-button`,
+      label: t(`procedure.tools.${key}`),
+      icon: (
+        <ToolIcon
+          name={key}
+          size={isTablet ? ICON_SIZES.tablet : ICON_SIZES.phone}
+          color={tones[tone].onDark}
+        />
+      ),
+      onPress: () => applyTool(key),
+      ...options,
+    });
 
-  return [
-    createTool('spray', 'info', {
-      captionLineCount: 2,
-      ...(isInsertionStarted
-        ? {
-            caption: listSprayZones(getShortZoneName),
-            accessibilityLabel: `${t('procedure.tools.spray')}: ${listSprayZones(getZoneName)}`,
-          }
-        : { label: t('procedure.tools.sprayThroat') }),
-    }),
-    createTool('midazolam', 'violet', {
-      caption: t('procedure.tools.midazolamDose'),
-      captionLineCount: 1,
-      isDisabled: !canDose,
-      onDisabledPress: () => explainRefusal('doseLocked'),
-    }),
-    createTool('forceps', 'warning', {
-      isDisabled: !canBiopsy,
-      onDisabledPress: () => explainRefusal('forcepsUnavailable'),
-    }),
-    createTool('suction', 'success'),
-    createTool('endExam', 'danger', { variant: 'outline', onPress: onEndExamPress }),
-  ];
+    return [
+      createTool('spray', 'info', {
+        captionLineCount: 2,
+        ...(isInsertionStarted
+          ? {
+              caption: listSprayZones(getShortZoneName),
+              accessibilityLabel: `${t('procedure.tools.spray')}: ${listSprayZones(getZoneName)}`,
+            }
+          : { label: t('procedure.tools.sprayThroat') }),
+      }),
+      createTool('midazolam', 'violet', {
+        caption: t('procedure.tools.midazolamDose'),
+        captionLineCount: 1,
+        isDisabled: !canDose,
+        onDisabledPress: () => explainRefusal('doseLocked'),
+      }),
+      createTool('forceps', 'warning', {
+        isDisabled: !canBiopsy,
+        onDisabledPress: () => explainRefusal('forcepsUnavailable'),
+      }),
+      createTool('suction', 'success'),
+      createTool('endExam', 'danger', { variant: 'outline', onPress: onEndExamPress }),
+    ];
+  }, [
+    applyTool,
+    canBiopsy,
+    canDose,
+    explainRefusal,
+    getShortZoneName,
+    getZoneName,
+    isInsertionStarted,
+    isTablet,
+    onEndExamPress,
+    sprayZones,
+    t,
+  ]);
 }

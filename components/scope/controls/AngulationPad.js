@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -23,7 +23,7 @@ const TICK_ANGLES_DEG = [-60, -30, 30, 60];
 const MIN_WIDTH_FOR_LARGE_TEXT = 60;
 
 /** A vertical drag bends the tip and a tap straightens it. `hintSign` 1 asks for up, -1 for down. */
-export default function AngulationPad({ channel, frame, hintSign, isHighlighted, isDisabled }) {
+function AngulationPad({ channel, frame, hintSign, isHighlighted, isDisabled }) {
   const { t } = useTranslation();
   const haptics = useHaptics();
   const sensitivity = useSettings((settings) => settings.sensitivity);
@@ -105,6 +105,8 @@ export default function AngulationPad({ channel, frame, hintSign, isHighlighted,
     </GestureDetector>
   );
 }
+
+export default memo(AngulationPad);
 
 const styles = StyleSheet.create({
   track: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -23,7 +24,7 @@ const MIN_WIDTH_FOR_LARGE_TEXT = 132;
  * Moves the scope while it is held. `motion` is 'advance' or 'withdraw'. While `isBlocked`, a press
  * calls `onRefused` instead; while `isDisabled`, it does nothing.
  */
-export default function HoldButton({
+function HoldButton({
   channel,
   motion,
   frame,
@@ -86,6 +87,8 @@ export default function HoldButton({
     </GestureDetector>
   );
 }
+
+export default memo(HoldButton);
 
 const styles = StyleSheet.create({
   button: {

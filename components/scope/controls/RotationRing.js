@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -20,7 +20,7 @@ const TOUCHED_KNOB_SCALE = 1.15;
 const MIN_SIZE_FOR_LARGE_TEXT = 112;
 
 /** A circular drag rotates the scope and a tap centres it. `hintSign` 1 asks for clockwise. */
-export default function RotationRing({ channel, frame, hintSign, isHighlighted, isDisabled }) {
+function RotationRing({ channel, frame, hintSign, isHighlighted, isDisabled }) {
   const { t } = useTranslation();
   const haptics = useHaptics();
   const sensitivity = useSettings((settings) => settings.sensitivity);
@@ -86,6 +86,8 @@ export default function RotationRing({ channel, frame, hintSign, isHighlighted, 
     </GestureDetector>
   );
 }
+
+export default memo(RotationRing);
 
 const styles = StyleSheet.create({
   ring: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },

@@ -1,5 +1,8 @@
+import { useMemo } from 'react';
+
 import { computeToolFrames } from '../layout/railLayout';
 import useIsScreenActive from '../useIsScreenActive';
+import useLatestCallback from '../useLatestCallback';
 import useScopeLayout from '../useScopeLayout';
 import AngulationPad from './AngulationPad';
 import { getHintSigns } from './controlMapping';
@@ -24,7 +27,12 @@ export default function ScopeControls({
 }) {
   const layout = useScopeLayout();
   const isScreenActive = useIsScreenActive();
-  const toolFrames = layout.rail ? computeToolFrames(layout.rail, tools) : [];
+  // The guide changes a prop several times a second. Stable props let the other controls skip it.
+  const toolFrames = useMemo(
+    () => (layout.rail ? computeToolFrames(layout.rail, tools) : []),
+    [layout.rail, tools],
+  );
+  const handleAdvanceRefused = useLatestCallback(onAdvanceRefused);
   const { rotationSign, angulationSign } = getHintSigns(steeringHint);
 
   const isInteractive = isScreenActive && !isDisabled;
@@ -44,7 +52,7 @@ export default function ScopeControls({
         {...getControlProps('advance')}
         motion="advance"
         isBlocked={isAdvanceDisabled}
-        onRefused={onAdvanceRefused}
+        onRefused={handleAdvanceRefused}
       />
       <HoldButton {...getControlProps('withdraw')} motion="withdraw" />
       {tools.map((tool, index) => (

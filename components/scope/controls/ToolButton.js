@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, scopeColors, typography } from '../../../constants/theme';
@@ -10,7 +11,7 @@ const PADDING = 2;
 const MIN_WIDTH_FOR_LARGE_TEXT = 104;
 const DISABLED_ICON_OPACITY = 0.4;
 
-export default function ToolButton({ tool, frame, isHighlighted, isScreenDisabled }) {
+function ToolButton({ tool, frame, isHighlighted, isScreenDisabled }) {
   const { icon, label, caption, onPress, onDisabledPress, testID } = tool;
   const { isDisabled = false, variant = 'default', accessibilityLabel, accessibilityHint } = tool;
 
@@ -45,6 +46,8 @@ export default function ToolButton({ tool, frame, isHighlighted, isScreenDisable
     </TapArea>
   );
 }
+
+export default memo(ToolButton);
 
 const styles = StyleSheet.create({
   button: {
