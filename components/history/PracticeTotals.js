@@ -20,7 +20,10 @@ export default function PracticeTotals({ summaries }) {
     <View style={styles.row}>
       <StatCard
         label={t('history.totals.practiceTime')}
-        value={t('history.totals.duration', duration)}
+        value={t(
+          duration.hours > 0 ? 'history.totals.duration' : 'history.totals.minutes',
+          duration,
+        )}
       />
       <StatCard label={t('history.totals.fullExams')} value={String(fullExamCount)} />
     </View>

@@ -8,7 +8,7 @@ import { MIN_TOUCH_TARGET } from '../../constants/theme';
 import { formatDuration, formatSeconds } from '../../utils/format';
 import { toWholeSeconds } from '../../utils/units';
 import EventLegend from '../run/EventLegend';
-import { getTimeAtX } from '../run/EventMarks';
+import { getTimeAtX } from '../run/timeAxis';
 import { declareStandardActions } from '../ui/accessibilityProps';
 import AppText from '../ui/AppText';
 import useMeasuredSize from '../ui/useMeasuredSize';

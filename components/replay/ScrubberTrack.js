@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { radii, scopeColors } from '../../constants/theme';
-import EventMarks, { getTimeX, MARKS_HEIGHT } from '../run/EventMarks';
+import EventMarks, { MARKS_HEIGHT } from '../run/EventMarks';
+import { getTimeX } from '../run/timeAxis';
 import useSnapshotListener from '../scope/useSnapshotListener';
 
 const TRACK_HEIGHT = 6;

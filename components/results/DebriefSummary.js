@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { countSegments, SEGMENT_TOTAL } from '../../airway/tree';
 import { SEVERE_COUGH } from '../../simulation/cough';
+import { findEvent } from '../../simulation/events';
 import { SAFE_SPO2 } from '../../simulation/oxygenSaturation';
 import { formatDuration } from '../../utils/format';
 import Columns from '../ui/Columns';
@@ -32,14 +33,21 @@ function getKeyFigures({ visitedNodeIds, peakCough, minSpO2 }, t) {
   ];
 }
 
+function getBiopsyKey({ biopsySuccess, events }) {
+  if (biopsySuccess) return 'results.score.hit';
+  return findEvent(events, 'biopsy') ? 'results.score.missed' : 'results.score.notAttempted';
+}
+
 /** The measurements that the score card shows for a completed run. */
-function getCounters({ elapsedMs, contactCount, biopsySuccess }, t) {
+function getCounters(run, t) {
+  const { elapsedMs, contactCount } = run;
   return [
     { label: t('results.score.time'), value: formatDuration(elapsedMs), testID: 'abandoned-time' },
     { label: t('results.score.contacts'), value: contactCount, testID: 'abandoned-contacts' },
     {
       label: t('results.score.biopsy'),
-      value: t(biopsySuccess ? 'results.score.hit' : 'results.score.missed'),
+      testID: 'abandoned-biopsy',
+      value: t(getBiopsyKey(run)),
     },
   ];
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 
 import { lightColors, spacing, tones, typography } from '../../constants/theme';
-import { getTimeX } from '../run/EventMarks';
+import { getTimeX } from '../run/timeAxis';
 import AppText from '../ui/AppText';
 
 /** Width of the column of threshold labels to the left of every plot. */

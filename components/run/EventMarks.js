@@ -3,10 +3,8 @@ import Svg, { Path } from 'react-native-svg';
 import { tones } from '../../constants/theme';
 import { filterEvents } from '../../simulation/events';
 import { useScheme } from '../ui/ColorScheme';
+import { getTimeX, MARK_RADIUS } from './timeAxis';
 import { MARKED_EVENT_TONES } from './timelineEvents';
-
-/** Half the width of a mark. A time axis is inset by this much, so that no mark is clipped. */
-const MARK_RADIUS = 4;
 
 // Each type has its own outline, so that colour is not the only signal. Paths start at the centre.
 const OUTLINES = {
@@ -18,16 +16,6 @@ const OUTLINES = {
 const LANE_INDEXES = { spray: 0, dose: 1, contact: 1, biopsy: 0 };
 const LANE_HEIGHT = 2 * MARK_RADIUS + 1;
 export const MARKS_HEIGHT = 2 * LANE_HEIGHT;
-
-/** Returns the x of `timeMs` on a time axis that is `width` wide. */
-export function getTimeX(timeMs, durationMs, width) {
-  return MARK_RADIUS + ((width - 2 * MARK_RADIUS) * timeMs) / Math.max(durationMs, 1);
-}
-
-/** The inverse of `getTimeX`. */
-export function getTimeAtX(x, durationMs, width) {
-  return (durationMs * (x - MARK_RADIUS)) / (width - 2 * MARK_RADIUS);
-}
 
 function MarkPath({ type, points }) {
   const { solid, onDark } = tones[MARKED_EVENT_TONES[type]];

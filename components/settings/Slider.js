@@ -29,8 +29,8 @@ export default function Slider({ range, value, valueText, labels, onChange, test
     selectNearestStep(lerp(minimum, maximum, (x - THUMB_SIZE / 2) / (width - THUMB_SIZE)));
   }
 
-  const increment = () => selectNearestStep(value + step);
-  const decrement = () => selectNearestStep(value - step);
+  const incrementValue = () => selectNearestStep(value + step);
+  const decrementValue = () => selectNearestStep(value - step);
 
   // A vertical drag that starts on the track scrolls the screen and leaves the value alone.
   const gesture = Gesture.Race(
@@ -48,7 +48,7 @@ export default function Slider({ range, value, valueText, labels, onChange, test
         icon="remove"
         accessibilityLabel={labels.decrement}
         isDisabled={value <= minimum}
-        onPress={decrement}
+        onPress={decrementValue}
       />
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
@@ -58,7 +58,7 @@ export default function Slider({ range, value, valueText, labels, onChange, test
           aria-valuetext={valueText}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'increment' ? increment() : decrement()
+            nativeEvent.actionName === 'increment' ? incrementValue() : decrementValue()
           }
           testID={testID}
           onLayout={handleLayout}
@@ -74,7 +74,7 @@ export default function Slider({ range, value, valueText, labels, onChange, test
         icon="add"
         accessibilityLabel={labels.increment}
         isDisabled={value >= maximum}
-        onPress={increment}
+        onPress={incrementValue}
       />
     </View>
   );

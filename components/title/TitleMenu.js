@@ -23,9 +23,9 @@ const TILE_ROWS = [
 export default function TitleMenu() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isCompact, isShort } = useLayout();
+  const { isDense } = useLayout();
   const captions = { history: useHistoryCaption() };
-  const gap = isCompact || isShort ? spacing.sm : spacing.md;
+  const gap = isDense ? spacing.sm : spacing.md;
 
   return (
     <View style={{ gap }}>

@@ -3,6 +3,8 @@ import ja from '../../locales/ja.json';
 import { readAppSources } from '../../scripts/appSources';
 
 const PLURAL_SUFFIX_PATTERN = /_(one|other)$/;
+/** A plural form or an i18next context. */
+const VARIANT_SUFFIX_PATTERN = /_[a-z]+$/;
 const AREA_NAMES = Object.keys(en).join('|');
 const KEY_LITERAL_PATTERN = new RegExp(`['"\`]((?:${AREA_NAMES})\\.[^'"\`\\n]+)['"\`]`, 'g');
 
@@ -25,6 +27,9 @@ function createKeyPattern(keyLiteral) {
 const english = new Map(flattenTable(en));
 const japanese = new Map(flattenTable(ja));
 const keys = [...english.keys()];
+const keyLiterals = readAppSources().flatMap((source) =>
+  [...source.matchAll(KEY_LITERAL_PATTERN)].map(([, keyLiteral]) => keyLiteral),
+);
 
 test('both tables have the same keys', () => {
   expect([...japanese.keys()].sort()).toEqual([...keys].sort());
@@ -51,13 +56,17 @@ test('no string is empty', () => {
 });
 
 test('every key in the source exists', () => {
-  const keyLiterals = readAppSources().flatMap((source) =>
-    [...source.matchAll(KEY_LITERAL_PATTERN)].map(([, keyLiteral]) => keyLiteral),
-  );
   const missingKeys = keyLiterals.filter((keyLiteral) => {
     const pattern = createKeyPattern(keyLiteral);
     return !keys.some((key) => pattern.test(key));
   });
   expect(keyLiterals).toContain('common.back');
   expect(missingKeys).toEqual([]);
+});
+
+test('every key matches a look-up in the source', () => {
+  const patterns = keyLiterals.map(createKeyPattern);
+  const isUsed = (key) =>
+    patterns.some((pattern) => pattern.test(key.replace(VARIANT_SUFFIX_PATTERN, '')));
+  expect(keys.filter((key) => !isUsed(key))).toEqual([]);
 });

@@ -147,6 +147,7 @@ test('an abandoned run shows its counters and timeline, and no score', async () 
   ).toBeOnTheScreen();
   expect(screen.getByTestId('abandoned-time')).toHaveTextContent(formatDuration(session.elapsedMs));
   expect(screen.getByTestId('abandoned-contacts')).toHaveTextContent('1');
+  expect(screen.getByTestId('abandoned-biopsy')).toHaveTextContent('none');
   expect(screen.getByText('Wall contact')).toBeOnTheScreen();
   expect(screen.queryByTestId('total-score')).toBeNull();
   expect(screen.queryByText(/ pt$/)).toBeNull();

@@ -4,6 +4,7 @@ import { createRun } from '../../simulation/run';
 import { completeSession } from '../../simulation/session';
 import { sprayLidocaine, takeBiopsy } from '../../simulation/tools';
 import {
+  createSessionIn,
   createTestSession,
   driveIntoWall,
   driveToLesion,
@@ -29,12 +30,6 @@ function getParams(session, id) {
 
 function getZone(session, zone) {
   return finishAndReview(session).zones.find((candidate) => candidate.zone === zone);
-}
-
-function createSessionIn(nodeId) {
-  const session = createTestSession();
-  driveToNode(session, nodeId);
-  return session;
 }
 
 describe('findings', () => {
