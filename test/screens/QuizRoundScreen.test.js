@@ -120,10 +120,11 @@ describe('Find it', () => {
     expect(screen.queryAllByTestId(/^opening-/, { includeHiddenElements: true })).toEqual([]);
   });
 
-  test('takes no answer at the carina', async () => {
+  test('takes no answer at the carina, and says why', async () => {
     await startRound('find', 'L_UPPER');
     tapControl('confirm-location-button');
     expect(screen.queryByTestId('quiz-feedback')).toBeNull();
+    expect(screen.getByText(/You are still in the trachea/)).toBeOnTheScreen();
   });
 
   test('accepts the named bronchus', async () => {
