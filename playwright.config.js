@@ -1,19 +1,11 @@
 const { defineConfig } = require('@playwright/test');
-const which = require('which');
 
-const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const { findChromium } = require('./scripts/findChromium');
+
 const BUILD_DIRECTORY = 'build/web';
 const port = Number(process.env.E2E_PORT ?? 8190);
 // Set E2E_BASE_URL to test a server that is already running, such as that of `npm run dev`.
 const externalUrl = process.env.E2E_BASE_URL;
-
-function findBrowser() {
-  const executablePath = BROWSER_COMMANDS.map((name) => which.sync(name, { nothrow: true })).find(
-    Boolean,
-  );
-  if (executablePath) return executablePath;
-  throw new Error(`The end-to-end tests need one of ${BROWSER_COMMANDS.join(', ')} on PATH.`);
-}
 
 module.exports = defineConfig({
   testDir: 'test/e2e',
@@ -32,7 +24,7 @@ module.exports = defineConfig({
     locale: 'en-GB',
     actionTimeout: 30000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findBrowser() },
+    launchOptions: { executablePath: findChromium() },
   },
   webServer: externalUrl
     ? undefined

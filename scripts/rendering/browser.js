@@ -1,6 +1,7 @@
 import { chromium } from '@playwright/test';
 import { build } from 'esbuild';
-import which from 'which';
+
+import { findChromium } from '../findChromium';
 
 /** Bundles `entryPath`, by default the renderer page, and runs it in `page`. */
 export async function loadRendererPage(page, entryPath = 'scripts/rendering/page.js') {
@@ -15,7 +16,7 @@ export async function loadRendererPage(page, entryPath = 'scripts/rendering/page
 
 /** Calls `run(page)` with the renderer page open in the Chromium on PATH. */
 export async function withRendererPage(run, entryPath) {
-  const browser = await chromium.launch({ executablePath: which.sync('chromium') });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     await loadRendererPage(page, entryPath);

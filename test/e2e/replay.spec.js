@@ -1,5 +1,4 @@
-import { loadAirway } from '../../airway/model';
-import airwayRecords from '../../assets/airway.json';
+import '../support/setupAirway';
 import { createSessionEntries, playCarelessExam } from '../support/playedSessions';
 import { openApp } from './support/app';
 import { DEVICES, emulateDevice } from './support/devices';
@@ -9,7 +8,6 @@ import { createTouchscreen } from './support/touch';
 let entries;
 
 test.beforeAll(() => {
-  loadAirway(airwayRecords);
   entries = createSessionEntries([playCarelessExam()]);
 });
 
