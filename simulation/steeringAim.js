@@ -2,7 +2,7 @@ import { vec3 } from 'gl-matrix';
 
 import { toDegrees, toRadians, wrapDegrees } from '../utils/math';
 import { getViewDirection, toShaftAxes } from './scopeOrientation';
-import { getEntryRoll } from './workingRoll';
+import { getEntryRoll, getRollInside } from './workingRoll';
 
 /** A target this near the bending plane needs no rotation. */
 const SIDEWAYS_TOLERANCE_DEG = 8;
@@ -15,15 +15,26 @@ const OFF_ENTRY_ROLL_WEIGHT = 2.5;
 /** Operators roll toward a target and bend up, unless bending down saves this much rotation. */
 const DOWNWARD_BEND_COST_DEG = 30;
 
+/** A rotation up to this size always takes the shorter way round. */
+const MAX_WINDING_DEG = 90;
+
+/** Returns the way round for `deltaDeg` that does not wind on past half a turn from the working roll. */
+function unwindRotation({ nodeId, rotationDeg }, deltaDeg) {
+  if (Math.abs(deltaDeg) <= MAX_WINDING_DEG) return deltaDeg;
+  const twistDeg = wrapDegrees(rotationDeg - getRollInside(nodeId));
+  return wrapDegrees(twistDeg + deltaDeg) - twistDeg;
+}
+
 /** Returns the correction that reaches a target by bending up (`bendSign` 1) or down (-1). */
 function createCorrection(
   scope,
   { polarRad, azimuthDeg, offEntryRollDeg, toleranceDeg },
   bendSign,
 ) {
-  const fullRotationDeg = wrapDegrees(bendSign > 0 ? azimuthDeg : azimuthDeg + 180);
+  const shortestRotationDeg = wrapDegrees(bendSign > 0 ? azimuthDeg : azimuthDeg + 180);
+  const fullRotationDeg = unwindRotation(scope, shortestRotationDeg);
   const toleranceRatio = Math.sin(toRadians(toleranceDeg)) / Math.sin(polarRad);
-  const slackDeg = toleranceRatio >= 1 ? 180 : toDegrees(Math.asin(toleranceRatio));
+  const slackDeg = toleranceRatio >= 1 ? Infinity : toDegrees(Math.asin(toleranceRatio));
   const residualDeg = Math.min(Math.abs(fullRotationDeg), slackDeg) * Math.sign(fullRotationDeg);
   const rotationDeltaDeg = fullRotationDeg - residualDeg;
   const upward = bendSign * Math.sin(polarRad) * Math.cos(toRadians(residualDeg));

@@ -1,3 +1,4 @@
+import { getGuideInstruction } from '../../simulation/guide';
 import { wrapDegrees } from '../../utils/math';
 import { obeyInstruction, playGuidedExam } from '../support/learner';
 import { createDelayedLearner } from '../support/learnerWithDelay';
@@ -68,4 +69,11 @@ describe.each([
     const errorsDeg = exams.map((angles) => wrapDegrees(angles[nodeId].rotationDeg - rollDeg));
     expect(Math.max(...errorsDeg.map(Math.abs))).toBeLessThan(ROLL_TOLERANCE_DEG);
   });
+});
+
+test('from right B2, the guide turns back anticlockwise to B3 instead of winding on', () => {
+  const session = playGuidedExam({
+    shouldStop: ({ params, control }) => params.nodeId === 'R_B3' && control === 'ring',
+  });
+  expect(getGuideInstruction(session).key).toMatch(/\.anticlockwise/);
 });
