@@ -1,28 +1,25 @@
 // The decoded mesh and textures. They outlive GL contexts, so a new view decodes nothing.
 import { VERTEX_ATTRIBUTES } from './vertexFormat';
 
-/** An interpreter copies this many bytes in well under a frame. */
-const SLICE_BYTE_COUNT = 2 ** 17;
+/** An interpreter copies this many 16-bit words in well under a frame. */
+const SLICE_WORD_COUNT = 2 ** 16;
 
 let decoder = null;
 let assets = null;
 
-function copyBytes(binaryString, bytes, startIndex) {
-  const endIndex = Math.min(startIndex + SLICE_BYTE_COUNT, bytes.length);
-  for (let index = startIndex; index < endIndex; index += 1) {
-    bytes[index] = binaryString.charCodeAt(index);
-  }
+function copySlice(text, words, startIndex) {
+  const endIndex = Math.min(startIndex + SLICE_WORD_COUNT, words.length);
+  for (let index = startIndex; index < endIndex; index += 1) words[index] = text.charCodeAt(index);
 }
 
-/** `atob` is native, so on an interpreter this takes half as long as a JavaScript decoder. */
-function* decodeArray(ArrayType, base64) {
-  const binaryString = atob(base64);
-  const bytes = new Uint8Array(binaryString.length);
-  for (let startIndex = 0; startIndex < bytes.length; startIndex += SLICE_BYTE_COUNT) {
+/** Each UTF-16 code unit of `text` holds two bytes of the array. */
+function* decodeArray(ArrayType, text) {
+  const words = new Uint16Array(text.length);
+  for (let startIndex = 0; startIndex < words.length; startIndex += SLICE_WORD_COUNT) {
     yield;
-    copyBytes(binaryString, bytes, startIndex);
+    copySlice(text, words, startIndex);
   }
-  return new ArrayType(bytes.buffer);
+  return new ArrayType(words.buffer);
 }
 
 function* decodeTexture({ size, pixels }) {

@@ -14,6 +14,7 @@ import {
 } from '../../rendering/vertexFormat';
 import { clamp } from '../../utils/math';
 import { describeChunk, findVisibleChunks, splitIntoChunks } from './chunks';
+import { encodeArray } from './encodeArray';
 import { extractSurface } from './surfaceNets';
 import { sampleWall } from './wallSample';
 import { createWholeField } from './wholeField';
@@ -39,7 +40,6 @@ const PACKERS = {
   ],
 };
 
-const encodeArray = (array) => Buffer.from(array.buffer).toString('base64');
 const getPosition = (positions, index) => [...positions.subarray(3 * index, 3 * index + 3)];
 
 function encodeAttribute(name, vertices) {

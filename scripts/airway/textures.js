@@ -1,6 +1,7 @@
 import { DETAIL_SIZE_PX } from '../../rendering/shaders/tissue';
 import { smoothstep } from '../../utils/math';
 import { createRandom } from '../../utils/random';
+import { encodeArray } from './encodeArray';
 import { createFractalNoise, createNoise } from './noise';
 import { drawVessels } from './vessels';
 
@@ -19,7 +20,7 @@ function createTexture(size, getChannels) {
       4 * index,
     );
   }
-  return { size, pixels: Buffer.from(pixels.buffer).toString('base64') };
+  return { size, pixels: encodeArray(pixels) };
 }
 
 /** r: vessels, g: blotches, b and a: the two slopes of the wet film. */
