@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -9,7 +10,7 @@ import { measureAnteriorMarker } from './labelMetrics';
 import { centerInView, HIDDEN_OFFSET_PT } from './overlayStyles';
 
 /** Travels along the edge of the view on the patient's anterior side, pointing outward. */
-export default function AnteriorMarker({ layout, viewSize }) {
+function AnteriorMarker({ layout, viewSize }) {
   const { t } = useTranslation();
   const { text, size, labelStyle, hasArrow } = measureAnteriorMarker(viewSize, t);
   const positionStyle = useAnimatedStyle(() => {
@@ -42,6 +43,8 @@ export default function AnteriorMarker({ layout, viewSize }) {
     </Animated.View>
   );
 }
+
+export default memo(AnteriorMarker);
 
 const styles = StyleSheet.create({
   marker: { pointerEvents: 'none' },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { scopeColors } from '../../../constants/theme';
@@ -12,7 +13,7 @@ const CORNERS = [
 ];
 
 /** Covers the four cut corners of the octagon, so that a ring is clipped like the image. */
-export default function CornerMask({ viewSize }) {
+function CornerMask({ viewSize }) {
   const side = Math.SQRT2 * MASK_CORNER_CUT * viewSize;
   return (
     <View style={overlayStyles.layer}>
@@ -33,3 +34,5 @@ export default function CornerMask({ viewSize }) {
     </View>
   );
 }
+
+export default memo(CornerMask);

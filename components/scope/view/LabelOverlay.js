@@ -69,15 +69,21 @@ function LabelOverlay({
       ))}
       {ringItems.length > 0 && <CornerMask viewSize={viewSize} />}
       <AnteriorMarker layout={layout} viewSize={viewSize} />
-      {namedItems.map((item) => (
+      {namedItems.map(({ target, text, size, hasRing, isVisited }) => (
         <OpeningLabel
-          key={item.target.id}
-          item={item}
+          key={target.id}
+          id={target.id}
+          kind={target.kind}
+          text={text}
+          width={size.width}
+          height={size.height}
+          hasRing={hasRing}
+          isVisited={isVisited}
           layout={layout}
           viewSize={viewSize}
           labelStyle={getLabelStyle(viewSize)}
-          isShown={shownIds.includes(item.target.id)}
-          onPress={PRESSABLE_KINDS.includes(item.target.kind) ? onOpeningPress : undefined}
+          isShown={shownIds.includes(target.id)}
+          onPress={PRESSABLE_KINDS.includes(target.kind) ? onOpeningPress : undefined}
         />
       ))}
     </>

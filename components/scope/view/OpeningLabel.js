@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
@@ -10,10 +11,21 @@ import LabelLeader from './LabelLeader';
 import { centerInView, HIDDEN_OFFSET_PT } from './overlayStyles';
 
 /** One label and its leader, positioned every frame from the shared `layout`. */
-export default function OpeningLabel({ item, layout, viewSize, labelStyle, isShown, onPress }) {
+function OpeningLabel({
+  id,
+  kind,
+  text,
+  width,
+  height,
+  hasRing,
+  isVisited,
+  layout,
+  viewSize,
+  labelStyle,
+  isShown,
+  onPress,
+}) {
   const { t } = useTranslation();
-  const { target, text, size, hasRing, isVisited } = item;
-  const { id } = target;
 
   const isPlaced = useDerivedValue(() => id in layout.get().labels);
   const opacity = useDerivedValue(() =>
@@ -27,10 +39,10 @@ export default function OpeningLabel({ item, layout, viewSize, labelStyle, isSho
   const chip = (
     <LabelChip
       text={text}
-      size={size}
+      size={{ width, height }}
       labelStyle={labelStyle}
-      color={target.kind === 'lesion' ? tones.violet.onDark : scopeColors.text}
-      style={hasRing && target.kind !== 'lesion' && styles.highlighted}
+      color={kind === 'lesion' ? tones.violet.onDark : scopeColors.text}
+      style={hasRing && kind !== 'lesion' && styles.highlighted}
       trailingIcon={
         isVisited && (
           <Icon
@@ -47,11 +59,7 @@ export default function OpeningLabel({ item, layout, viewSize, labelStyle, isSho
     testID: `opening-label-${id}`,
     style: styles.content,
   };
-  const touchFrame = centerInView(
-    viewSize,
-    Math.max(size.width, MIN_TOUCH_TARGET),
-    MIN_TOUCH_TARGET,
-  );
+  const touchFrame = centerInView(viewSize, Math.max(width, MIN_TOUCH_TARGET), MIN_TOUCH_TARGET);
 
   return (
     <>
@@ -73,6 +81,8 @@ export default function OpeningLabel({ item, layout, viewSize, labelStyle, isSho
     </>
   );
 }
+
+export default memo(OpeningLabel);
 
 const styles = StyleSheet.create({
   content: { flex: 1, alignItems: 'center', justifyContent: 'center' },

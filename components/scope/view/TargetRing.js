@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -8,7 +9,7 @@ const HIDDEN_RING = { x: HIDDEN_OFFSET_PT, y: 0, majorRadius: 1, minorRadius: 1,
 const BORDER_WIDTH_PT = 3;
 
 /** The ellipse on the rim of the highlighted opening, or round the marked lesion. */
-export default function TargetRing({ target, layout, viewSize }) {
+function TargetRing({ target, layout, viewSize }) {
   const { id, kind } = target;
   const ringStyle = useAnimatedStyle(() => {
     const ring = layout.get().rings[id];
@@ -34,6 +35,8 @@ export default function TargetRing({ target, layout, viewSize }) {
     />
   );
 }
+
+export default memo(TargetRing);
 
 const styles = StyleSheet.create({
   ring: {
