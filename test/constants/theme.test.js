@@ -6,25 +6,14 @@ import {
   tones,
   typography,
 } from '../../constants/theme';
+import { computeContrastRatio } from '../support/contrastRatio';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_FONT_SIZE = 11;
-const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 const BACKGROUND_TOKENS = ['background', 'surface', 'surfaceMuted', 'panel', 'segmentTrack'];
 
-/** WCAG 2 relative luminance. */
-function computeLuminance(hexColor) {
-  return hexColor
-    .match(/\w\w/g)
-    .map((hexByte) => parseInt(hexByte, 16) / 255)
-    .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4))
-    .reduce((sum, value, index) => sum + value * LUMINANCE_WEIGHTS[index], 0);
-}
-
-function computeContrast(colors) {
-  const luminances = colors.map((color) => computeLuminance(color) + 0.05);
-  return Math.max(...luminances) / Math.min(...luminances);
-}
+const parseHexColor = (color) => color.match(/\w\w/g).map((hexByte) => parseInt(hexByte, 16));
+const computeContrast = (hexColors) => computeContrastRatio(hexColors.map(parseHexColor));
 
 function expectLegible(colorPairs) {
   expect(colorPairs.filter((pair) => computeContrast(pair) < MIN_TEXT_CONTRAST)).toEqual([]);
