@@ -41,6 +41,7 @@ export default function ExplorationScreen({ navigation, route }) {
 
   function getStatusMessage() {
     if (isTouring) return t('explore.passing', { node: getLabel(tipNodeId) });
+    if (exploration.isAtEnd) return t('procedure.notices.segmentEnd');
     return steeringHint ? describeNextCorrection(t, steeringHint) : getLandmark(headingNodeId);
   }
 

@@ -36,7 +36,7 @@ export default function useExploration({ params = {}, isPaused }) {
   const [lesion] = useState(() => (caseSpec ? getLesion(caseSpec) : null));
   const [target, setTarget] = useState(null);
   const [cardNodeId, setCardNodeId] = useState(requestedNodeId ?? lesion?.nodeId ?? null);
-  const { channel, nodeId, isTouring, setScope, playTour, stopTour } = useFreeScope({
+  const { channel, nodeId, isAtEnd, isTouring, setScope, playTour, stopTour } = useFreeScope({
     lesion,
     isPaused,
     createInitialScope: () =>
@@ -96,6 +96,7 @@ export default function useExploration({ params = {}, isPaused }) {
     aheadNodeId,
     headingNodeId,
     cardNodeId,
+    isAtEnd,
     isTouring,
     jumpTo,
     showRoute,

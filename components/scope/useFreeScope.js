@@ -7,6 +7,7 @@ import useFrameLoop from './useFrameLoop';
 
 const readStatus = (freeScope) => ({
   nodeId: freeScope.getScope().nodeId,
+  isAtEnd: freeScope.getScope().isAtEnd,
   isTouring: freeScope.isTouring(),
 });
 
@@ -25,6 +26,7 @@ export default function useFreeScope({
   const [freeScope] = useState(() => createFreeScope(createInitialScope(), lesion));
   const [statusStore] = useState(() => createStore(() => readStatus(freeScope)));
   const nodeId = useStore(statusStore, (status) => status.nodeId);
+  const isAtEnd = useStore(statusStore, (status) => status.isAtEnd);
   const isTouring = useStore(statusStore, (status) => status.isTouring);
 
   useEffect(() => freeScope.setLesion(lesion), [freeScope, lesion]);
@@ -53,5 +55,5 @@ export default function useFreeScope({
     };
   }, [freeScope, statusStore]);
 
-  return { channel: freeScope.channel, nodeId, isTouring, ...actions };
+  return { channel: freeScope.channel, nodeId, isAtEnd, isTouring, ...actions };
 }

@@ -11,7 +11,7 @@ import {
   tapDiagramBranch,
 } from '../support/anatomyControls';
 import { pressByTestId } from '../support/buttons';
-import { holdFor } from '../support/procedureDriver';
+import { holdFor, steerToNode } from '../support/procedureDriver';
 import { dragRing, tapControl } from '../support/scopeControls';
 
 const FRAME_MS = 100;
@@ -100,6 +100,13 @@ describe('steering on from a jump', () => {
     const app = await steerFromJump('L_B6');
     await holdFor(app, 'withdraw-button', 3000);
     expect(getHeading()).toHaveTextContent('Left main bronchus');
+  });
+
+  test('says why the scope stops at the end of a segment', async () => {
+    const app = await steerFromJump('L_B10');
+    await steerToNode(app, 'L_B10');
+    await holdFor(app, 'advance-button', 2000);
+    expect(screen.getByTestId('status-message')).toHaveTextContent(/goes no further/);
   });
 
   test('returns to the carina with one tap', async () => {
