@@ -9,9 +9,6 @@ const VIEW_SIZE_PX = 356;
 const POSE_COUNT = 400;
 const EFFECTS = { blur: 1, bleeding: 1, forceps: { progress: 0.5, distanceMm: 10 } };
 
-// React Native defines `self`, on which three.js cancels its animation loop when it is disposed of.
-global.self = { cancelAnimationFrame() {} };
-
 /** Draws reachable poses with the forceps out. The first draw finishes loading the programs. */
 function countFrameWork() {
   const { gl, takeCounts } = createGlCounter(VIEW_SIZE_PX);

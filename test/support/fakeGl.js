@@ -63,6 +63,8 @@ function createMethod(name, onCall) {
 
 /** Returns a square context of `sizePx`. The optional `onCall(name, arguments)` sees each call. */
 export function createFakeGl(sizePx, onCall) {
+  // React Native defines `self`, on which three.js cancels its animation loop in `dispose`.
+  global.self ??= { cancelAnimationFrame() {} };
   // Each member is created on first use and then cached, so the proxy adds nothing to a frame.
   const memberFactory = new Proxy(
     {},
