@@ -11,7 +11,7 @@ import PairView from './PairView';
 
 const BAND_PADDING = spacing.sm;
 /** In landscape on a phone, the names and the button stand beside each view. */
-const SIDE_CAPTION_WIDTH = 112;
+const SIDE_CAPTION_WIDTH = 124;
 /** Points of the window's height that the sheet needs besides such a view. */
 const SHORT_CHROME_HEIGHT = 130;
 

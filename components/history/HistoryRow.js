@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { lightColors, radii, spacing, tones } from '../../constants/theme';
+import { useHaptics } from '../../store/StoreProvider';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
@@ -15,11 +16,13 @@ const OVERSHOOT_FRICTION = 8;
 /** `onSwipe(swipeable)` lets the list close the row that was open before. */
 function HistoryRow({ summary, isPersonalBest, onOpen, onDelete, onSwipe }) {
   const { t } = useTranslation();
+  const haptics = useHaptics();
   const swipeableRef = useRef(null);
   const [isSwiped, setIsSwiped] = useState(false);
 
   function requestDeletion() {
     swipeableRef.current.close();
+    haptics.playWarning();
     onDelete(summary);
   }
 

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
+import useLayout from '../ui/useLayout';
 import { useColors } from '../ui/ColorScheme';
 
 /** A card of side-by-side `figures`, each `{ label, value, tone?, testID? }`. */
 export default function FigureRow({ figures, style }) {
   const { border } = useColors();
+  const valueVariant = useLayout().isCompact ? 'heading' : 'figure';
   return (
     <Card style={[styles.card, style]}>
       {figures.map(({ label, value, tone, testID }, index) => (
@@ -19,7 +21,7 @@ export default function FigureRow({ figures, style }) {
           <AppText variant="caption" isSecondary align="center">
             {label}
           </AppText>
-          <AppText variant="figure" tone={tone} testID={testID}>
+          <AppText variant={valueVariant} tone={tone} testID={testID}>
             {value}
           </AppText>
         </View>

@@ -28,8 +28,9 @@ function TimelineRow({ runId, event, isWasted }) {
       style={styles.row}
       onPress={() => navigation.navigate(ROUTES.replay, { runId, startMs: event.tMs })}
     >
-      <EventSummary event={event} />
-      {isWasted && <Pill tone="warning" label={wastedLabel} />}
+      <EventSummary event={event}>
+        {isWasted && <Pill tone="warning" label={wastedLabel} style={styles.pill} />}
+      </EventSummary>
       <Icon name="play-circle-outline" size={20} color={lightColors.controlOff} />
     </Touchable>
   );
@@ -38,6 +39,7 @@ function TimelineRow({ runId, event, isWasted }) {
 export default memo(TimelineRow);
 
 const styles = StyleSheet.create({
+  pill: { alignSelf: 'flex-start', marginTop: spacing.xs },
   row: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',

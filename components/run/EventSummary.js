@@ -14,9 +14,9 @@ const BADGE_SIZE = 30;
 
 /**
  * The time, icon and text of a timeline `event`, as the children of a row. With `isClamped`
- * the text takes at most three lines.
+ * the text takes at most three lines. `children` go below the text.
  */
-export default function EventSummary({ event, isClamped = false }) {
+export default function EventSummary({ event, isClamped = false, children }) {
   const { t } = useTranslation();
   const { icon, toolIcon, tone, title, detail } = describeEvent(event, t, useAnatomyNames());
   const { text, tint } = useTone(tone);
@@ -41,6 +41,7 @@ export default function EventSummary({ event, isClamped = false }) {
             {detail}
           </AppText>
         ) : null}
+        {children}
       </View>
     </>
   );

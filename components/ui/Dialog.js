@@ -49,7 +49,11 @@ function DialogPanel({ title, message, icon, tone, actions = [], onDismiss, test
       >
         <View style={styles.heading}>
           {icon && <IconTile icon={icon} tone={tone} size={isDense ? 36 : 44} />}
-          <AppText accessibilityRole="header" variant="figure" style={styles.title}>
+          <AppText
+            accessibilityRole="header"
+            variant={isCompact ? 'heading' : 'figure'}
+            style={styles.title}
+          >
             {title}
           </AppText>
         </View>

@@ -71,6 +71,7 @@ export async function openVariant(page, { state, language, hasLargeText }) {
   await state.open?.(user);
   if (!state.act) await waitForState(page, state);
   await user.stopClock();
+  await waitForLayout(page);
   await state.act?.(user);
 }
 

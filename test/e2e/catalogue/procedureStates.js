@@ -11,6 +11,7 @@ import { createAutosaveEntries } from './records';
 
 const MAX_DOSE_COUNT = 5;
 const DESATURATION_MS = 125000;
+const HOLD_MS = 1500;
 const BIOPSY_MS = 1200;
 const MISS_ANGULATION_DEG = 40;
 const WALL_ANGULATION_DEG = 90;
@@ -53,18 +54,34 @@ const createPauseState = (name, testID, ...testIDs) =>
 const createNoticeState = (name, playSession, act) =>
   createResumedState(name, 'notice', playSession, { act });
 
+const createEndExamState = (name, playSession) =>
+  createResumedState(name, 'end-exam-dialog', playSession, {
+    act: (user) => user.tapTool('end-exam-button'),
+  });
+
+async function finishTutorial(user) {
+  await user.steerBy({ angulationDeg: 0 }, { rotationDeltaDeg: 0, angulationDeltaDeg: 40 });
+  await user.steerBy({ angulationDeg: 40 }, { rotationDeltaDeg: 60, angulationDeltaDeg: 0 });
+  await user.tapTool('angulation-pad');
+  await user.holdMotion('advance', HOLD_MS);
+  await user.holdMotion('withdraw', HOLD_MS);
+}
+
 async function takeBiopsy(user) {
   await user.tapTool('forceps-button');
   await user.runFrame(BIOPSY_MS);
 }
 
+const TUTORIAL_STATE = {
+  name: 'tutorial',
+  testID: 'tutorial-step',
+  settings: { tutorialSeen: false },
+  open: (user) => user.tap('start-case-button', 'begin-button'),
+};
+
 export const PROCEDURE_STATES = [
-  {
-    name: 'tutorial',
-    testID: 'tutorial-step',
-    settings: { tutorialSeen: false },
-    open: (user) => user.tap('start-case-button', 'begin-button'),
-  },
+  TUTORIAL_STATE,
+  { ...TUTORIAL_STATE, name: 'tutorial-finished', act: finishTutorial },
   createResumedState('start', 'guide-instruction', () => createTestSession({ isGuided: true })),
   createResumedState('guided', 'guide-instruction', () => playUntil('withdrawToLandmark.R_UPPER')),
   createResumedState('unguided', 'case-brief', () => playToNode('L_B1_2', { labelsOn: false })),
@@ -75,11 +92,11 @@ export const PROCEDURE_STATES = [
     () => playUntil('spray.carina'),
     (user) => user.tapTool('spray-button'),
   ),
-  createNoticeState('unsedated', createTestSession, (user) => user.holdMotion('advance', 1500)),
+  createNoticeState('unsedated', createTestSession, (user) => user.holdMotion('advance', HOLD_MS)),
   createNoticeState(
     'contact',
     () => bendTip(playToNode('CARINA'), WALL_ANGULATION_DEG),
-    (user) => user.holdMotion('advance', 1500),
+    (user) => user.holdMotion('advance', HOLD_MS),
   ),
   createNoticeState('refusal', playToOversedation, (user) => user.tapTool('midazolam-button')),
   createResumedState('aiming', 'aim-cue', () => playUntil('takeBiopsy')),
@@ -93,8 +110,6 @@ export const PROCEDURE_STATES = [
   createPauseState('help', 'help-sheet', 'help-button'),
   createPauseState('restart', 'confirm-restart-button', 'restart-button'),
   createPauseState('quit', 'confirm-quit-button', 'quit-button'),
-  createPauseState('end-early', 'end-exam-dialog', 'resume-button', 'end-exam-button'),
-  createResumedState('end-complete', 'end-exam-dialog', () => playUntil('removeScope'), {
-    testIDs: ['resume-button', 'end-exam-button'],
-  }),
+  createEndExamState('end-early', () => playToNode('R_B1')),
+  createEndExamState('end-complete', () => playUntil('removeScope')),
 ];

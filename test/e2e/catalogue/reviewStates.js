@@ -21,6 +21,7 @@ const HISTORY_STATES = [
   { name: 'history-empty', testID: 'history-screen' },
   {
     name: 'history-loading',
+    isMenu: false,
     testID: 'history-screen',
     createEntries: createPracticeEntries,
     prepare: (page) => stallReads(page, RECORD_KINDS.summary),
@@ -48,16 +49,15 @@ const RESULTS_STATES = [
     name: 'results-just-ended',
     testID: 'new-case-button',
     createEntries: () => createAutosaveEntries(createTestSession()),
-    open: (user) =>
-      user.tap(
-        'accept-resume-button',
-        'resume-button',
-        'end-exam-button',
-        'confirm-end-exam-button',
-      ),
+    open: (user) => user.tap('accept-resume-button', 'resume-button'),
+    async act(user) {
+      await user.tapTool('end-exam-button');
+      await user.tap('confirm-end-exam-button');
+    },
   },
   {
     name: 'results-loading',
+    isMenu: false,
     testID: 'results-screen',
     prepare: (page) => stallReads(page, RECORD_KINDS.run),
   },
@@ -81,6 +81,15 @@ const REPLAY_STATES = [
     async open(user) {
       await openReplay(user);
       await user.tap('replay-play-button', 'replay-scrubber');
+    },
+  },
+  {
+    name: 'replay-event',
+    testID: 'latest-event',
+    createEntries: createCarelessEntries,
+    async open(user) {
+      await openResults(user);
+      await user.page.getByTestId('timeline-row').last().tap();
     },
   },
   {

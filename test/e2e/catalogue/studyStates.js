@@ -7,7 +7,8 @@ const QUIZ_STEP_MS = 500;
 const NAME_ROUND = ['quiz-tile', 'start-round-button'];
 const FIND_ROUND = ['quiz-tile', 'quiz-mode-find', 'start-round-button'];
 const JUMP_SHEET = ['exploration-tile', 'jump-button'];
-const BRONCHUS_CARD = [...JUMP_SHEET, 'jump-L_B1_2'];
+// The bronchus with the longest name and route.
+const BRONCHUS_CARD = [...JUMP_SHEET, 'jump-R_B9_10'];
 const COMPARE = ['exploration-tile', 'compare-button'];
 
 function createTappedState(name, testID, testIDs, fields) {

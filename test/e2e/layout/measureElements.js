@@ -7,7 +7,8 @@ function serializeElements() {
   const CONTROL_SELECTOR = CONTROL_ROLES.map((role) => `[role="${role}"]`).join();
   // A toast floats above the screen by design, so it is compared only with its own content.
   const TOAST_SELECTOR = '[data-testid="storage-notice"]';
-  const LATIN_WORD_PATTERN = /[A-Za-z0-9]{2,}/g;
+  // Letters only: an identifier such as a DOI can be longer than a line.
+  const LATIN_WORD_PATTERN = /\b[A-Za-z]{2,}\b/g;
   const TRANSPARENT = 'rgba(0, 0, 0, 0)';
 
   const allElements = [...document.body.querySelectorAll('*')];
