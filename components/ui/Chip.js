@@ -13,7 +13,7 @@ export default function Chip({ label, icon, tone, style, ...touchableProps }) {
     <Touchable accessibilityLabel={label} style={[styles.target, style]} {...touchableProps}>
       <View style={[styles.capsule, { backgroundColor: tint }]}>
         {icon && <Icon name={icon} size={14} color={text} />}
-        <AppText variant="captionBold" color={text}>
+        <AppText variant="captionBold" color={text} style={styles.label}>
           {label}
         </AppText>
       </View>
@@ -32,4 +32,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
   },
+  label: { flexShrink: 1 },
 });
