@@ -20,7 +20,7 @@ export default function Dialog({ isVisible, ...panelProps }) {
 function DialogPanel({ title, message, icon, tone, actions = [], onDismiss, testID, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { isShort, isDense } = useLayout();
+  const { isShort, isCompact, isDense } = useLayout();
   const padding = isDense ? spacing.lg : spacing.xl;
   const frame = {
     justifyContent: 'center',
