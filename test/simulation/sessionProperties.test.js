@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import * as v from 'valibot';
 
 import { computeWallDistance } from '../../airway/distanceField';
 import { getSegments } from '../../airway/tree';
@@ -10,7 +11,7 @@ import { createReplay, openReplay } from '../../simulation/replay';
 import { createRun, isFullExam } from '../../simulation/run';
 import { completeSession, stepSession } from '../../simulation/session';
 import { SESSION_STATES } from '../../simulation/sessionState';
-import { decodeRecord, encodeRecord } from '../../storage/records';
+import { encodeRecord } from '../../storage/records';
 import { REPLAY_RECORD_SCHEMA } from '../../storage/schemas/replay';
 import { RUN_RECORD_SCHEMA } from '../../storage/schemas/run';
 import { AUTOSAVE_RECORD_SCHEMA } from '../../storage/schemas/session';
@@ -164,7 +165,7 @@ test('a session holds no value that JSON drops or turns into null', () => {
 });
 
 function expectRoundTrip(schema, data) {
-  expect(decodeRecord(schema, encodeRecord(data))).toEqual(copyAsJson(data));
+  expect(v.parse(schema, encodeRecord(data)).data).toEqual(copyAsJson(data));
 }
 
 test('every autosave is read back unchanged', () => {
