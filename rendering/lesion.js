@@ -1,5 +1,5 @@
 import { vec3 } from 'gl-matrix';
-import { SphereGeometry } from 'three';
+import { BufferGeometry, SphereGeometry } from 'three';
 
 import { sampleRoute } from '../airway/centerline';
 import { getNode } from '../airway/tree';
@@ -19,6 +19,14 @@ function isWithinLight(camera, { center, nodeId }) {
   return vec3.distance(camera.position, center) < LIGHT_REACH_RADII * getNode(nodeId).radiusMm;
 }
 
+let unitSphere = null;
+
+/** Copies one tessellation, which is much faster than computing it for each new view. */
+function createSphereGeometry() {
+  unitSphere ??= new SphereGeometry(1, 52, 36);
+  return new BufferGeometry().copy(unitSphere);
+}
+
 /** The mass, and the uniforms through which it reddens and bleeds onto the wall. */
 export function createLesion(sharedUniforms) {
   const uniforms = {
@@ -36,7 +44,7 @@ export function createLesion(sharedUniforms) {
     fragmentShader: LESION_FRAGMENT_SHADER,
     transparent: true,
   });
-  const object = createMesh(new SphereGeometry(1, 52, 36), material);
+  const object = createMesh(createSphereGeometry(), material);
   let currentLesion = null;
 
   function setLesion(lesion) {
