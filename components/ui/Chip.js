@@ -7,10 +7,10 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** A small link. Its touch target is taller than its capsule, so rows of chips need no gap. */
-export default function Chip({ label, icon, tone, style, ...touchableProps }) {
+export default function Chip({ label, icon, tone, ...touchableProps }) {
   const { text, tint } = useTone(tone);
   return (
-    <Touchable accessibilityLabel={label} style={[styles.target, style]} {...touchableProps}>
+    <Touchable accessibilityLabel={label} style={styles.target} {...touchableProps}>
       <View style={[styles.capsule, { backgroundColor: tint }]}>
         {icon && <Icon name={icon} size={14} color={text} />}
         <AppText variant="captionBold" color={text} style={styles.label}>

@@ -5,15 +5,13 @@ import AppText from './AppText';
 import Card from './Card';
 
 /** One figure under its label. Cards in a row share its width. */
-export default function StatCard({ label, value, tone, style, testID }) {
+export default function StatCard({ label, value }) {
   return (
-    <Card accessible style={[styles.card, style]}>
+    <Card accessible style={styles.card}>
       <AppText variant="caption" isSecondary>
         {label}
       </AppText>
-      <AppText variant="figure" tone={tone} testID={testID}>
-        {value}
-      </AppText>
+      <AppText variant="figure">{value}</AppText>
     </Card>
   );
 }

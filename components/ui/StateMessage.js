@@ -7,10 +7,10 @@ import IconTile from './IconTile';
 import useLayout from './useLayout';
 
 /** An empty or error state, centred in the free space. `action` holds the props of a `Button`. */
-export default function StateMessage({ icon, tone, title, message, action, testID, children }) {
+export default function StateMessage({ icon, tone, title, message, action, children }) {
   const { isShort } = useLayout();
   return (
-    <View testID={testID} style={[styles.container, isShort && styles.shortContainer]}>
+    <View style={[styles.container, isShort && styles.shortContainer]}>
       <IconTile icon={icon} tone={tone} size={isShort ? 48 : 72} />
       <AppText accessibilityRole="header" variant="figure" align="center">
         {title}
