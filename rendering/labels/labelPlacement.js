@@ -62,7 +62,24 @@ export function getLeaderBox({ x, y, width, height, anchorX, anchorY }) {
   };
 }
 
-function isFree(placement, { halfSize, boxes, outlines, slack }) {
+const growBox = (box, minSize) => ({
+  ...box,
+  width: Math.max(box.width, minSize),
+  height: Math.max(box.height, minSize),
+});
+
+/** Whether a touch target of `size` around `placement` is in the view and off those of `labels`. */
+function isTouchTargetFree(placement, { size, labels }, halfSize) {
+  const target = growBox(placement, size);
+  return (
+    Math.abs(target.x) + target.width / 2 <= halfSize &&
+    Math.abs(target.y) + target.height / 2 <= halfSize &&
+    !Object.values(labels).some((label) => doBoxesOverlap(target, growBox(label, size), 0))
+  );
+}
+
+function isFree(placement, { halfSize, boxes, outlines, slack, touchTargets }) {
+  if (touchTargets && !isTouchTargetFree(placement, touchTargets, halfSize)) return false;
   const box = {
     ...placement,
     width: placement.width + 2 * slack,

@@ -28,7 +28,8 @@ function placeAtScale(sighting, { outlineScale, startRad, turnsRad, slack }, con
   const outlines = context.sightings
     .filter((other) => other !== sighting && !ancestorIds.includes(other.item.target.id))
     .map((other) => shrinkSighting(other, outlineScale, context).outline);
-  const space = { halfSize: context.halfSize, boxes: context.boxes, outlines, slack };
+  const { halfSize, boxes, touchTargets } = context;
+  const space = { halfSize, boxes, outlines, slack, touchTargets };
   const shrunk = shrinkSighting(sighting, outlineScale, context);
   const placement = findPlacement(shrunk, startRad, turnsRad, space);
   return placement && { placement, outlineScale };
@@ -86,12 +87,12 @@ export function createLabelTracker() {
   let states = new Map();
   let previous = null;
 
-  function classifyFrame({ position, orientation }, timeMs) {
+  function classifyFrame({ position, orientation }, timeMs, viewSize) {
     const deltaMs = previous ? timeMs - previous.timeMs : 0;
-    const isExact = deltaMs <= 0 || deltaMs > MAX_FRAME_MS;
+    const isExact = deltaMs <= 0 || deltaMs > MAX_FRAME_MS || viewSize !== previous.viewSize;
     const isAdvancing = !isExact && !vec3.exactEquals(previous.position, position);
     const isTurning = !isExact && !quat.exactEquals(previous.orientation, orientation);
-    previous = { timeMs, position: [...position], orientation: [...orientation] };
+    previous = { timeMs, viewSize, position: [...position], orientation: [...orientation] };
     return { isExact, isAdvancing, isMoving: isAdvancing || isTurning };
   }
 
@@ -99,13 +100,14 @@ export function createLabelTracker() {
    * Each of `items` is `{ target, size, hasRing }`, in order of priority, with a null `size` for no
    * label. Returns `{ labels, rings, anterior, isMoving }`; `labels` and `rings` are keyed by target
    * id and hold only what is shown. A frame that does not continue the previous one in time,
-   * such as a jump or a seek, uses no cached result and no delay.
+   * such as a jump or a seek, uses no cached result and no delay, and prefers positions that leave
+   * each label a touch target of `touchSize`, if given.
    */
   function update(
     { camera, timeMs, lesion },
-    { viewSize, items, anteriorSize, reservedBoxes = [] },
+    { viewSize, items, anteriorSize, reservedBoxes = [], touchSize },
   ) {
-    const { isExact, isAdvancing, isMoving } = classifyFrame(camera, timeMs);
+    const { isExact, isAdvancing, isMoving } = classifyFrame(camera, timeMs, viewSize);
     const halfSize = viewSize / 2;
     sightCache.beginFrame({ camera, lesion, isExact, isAdvancing });
 
@@ -128,12 +130,18 @@ export function createLabelTracker() {
 
     const labels = {};
     const rings = {};
+    const touchContext = isExact &&
+      touchSize && { ...context, touchTargets: { size: touchSize, labels } };
     const nextStates = new Map();
     for (const sighting of context.sightings) {
       const { target, size, hasRing } = sighting.item;
       if (hasRing) rings[target.id] = computeEllipseAxes(sighting.outline);
       if (!size || !sighting.isInView) continue;
-      const state = updateLabelState(sighting, states.get(target.id), context);
+      const previousState = states.get(target.id);
+      const touchState = touchContext && updateLabelState(sighting, previousState, touchContext);
+      const state = touchState?.placement
+        ? touchState
+        : updateLabelState(sighting, previousState, context);
       nextStates.set(target.id, state);
       if (!state.placement) continue;
       labels[target.id] = state.placement;

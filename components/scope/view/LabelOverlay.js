@@ -1,6 +1,7 @@
 import { memo, useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MIN_TOUCH_TARGET } from '../../../constants/theme';
 import { getAimCaptionBox } from './AimCue';
 import AnteriorMarker from './AnteriorMarker';
 import CornerMask from './CornerMask';
@@ -35,10 +36,12 @@ function LabelOverlay({
     isLesionMarked ? channel.getSnapshot()?.lesion : null,
   );
 
+  const touchSize = onOpeningPress && MIN_TOUCH_TARGET;
   const scene = useMemo(() => {
     const options = { labelMode, knownNodeIds, visitedNodeIds, highlightedNodeId, markedLesion };
     return {
       viewSize,
+      touchSize,
       items: nodeId ? createLabelItems({ nodeId, viewSize, ...options }, t) : [],
       anteriorSize: measureAnteriorMarker(viewSize, t).size,
       reservedBoxes: [
@@ -55,6 +58,7 @@ function LabelOverlay({
     markedLesion,
     nodeId,
     t,
+    touchSize,
     viewSize,
     visitedNodeIds,
   ]);

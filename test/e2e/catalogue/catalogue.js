@@ -45,6 +45,7 @@ async function createUser(page, language) {
     async tap(...testIDs) {
       for (const testID of testIDs) await tapFirst(page.getByTestId(testID));
     },
+    waitForLabel: (key) => page.getByLabel(t(key), { exact: true }).waitFor(),
     tapText: (key) => tapFirst(page.getByText(t(key), { exact: true })),
   };
 }

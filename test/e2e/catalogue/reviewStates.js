@@ -90,6 +90,7 @@ const REPLAY_STATES = [
     async open(user) {
       await openResults(user);
       await user.page.getByTestId('timeline-row').last().tap();
+      await user.waitForLabel('results.replay.play');
     },
   },
   {
