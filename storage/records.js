@@ -20,7 +20,7 @@ export function encodeRecord(data) {
 }
 
 /** Returns the payload of `text`, or null if it is missing, invalid or of another version. */
-function decodeRecord(schema, text) {
+export function decodeRecord(schema, text) {
   const { success, output } = v.safeParse(schema, text, { abortEarly: true });
   return success ? output.data : null;
 }
