@@ -1,4 +1,3 @@
-import { formatDuration } from '../../utils/format';
 import { beginCase } from './support/casePlayer';
 import { expect, test } from './support/fixtures';
 
@@ -12,15 +11,15 @@ test('reloading mid-case restores the position, timer and counters', async ({ pa
   await player.holdMotion('advance', 3000);
   const expectedSession = await player.readSession();
   expect(expectedSession.contactCount).toBeGreaterThan(0);
+  // One frame has run since that autosave, and leaving the page saves again.
+  const expectedTime = await page.getByTestId('elapsed-time').textContent();
 
   await page.reload();
   await page.clock.resume();
   await page.getByTestId('accept-resume-button').tap();
 
   await expect(page.getByTestId('pause-menu')).toBeVisible();
-  await expect(page.getByTestId('elapsed-time')).toHaveText(
-    formatDuration(expectedSession.elapsedMs),
-  );
+  await expect(page.getByTestId('elapsed-time')).toHaveText(expectedTime);
   await expect(page.getByTestId('contact-count')).toHaveText(`${expectedSession.contactCount}`);
   await expect(page.getByTestId('current-node')).toHaveText('Trachea');
 
