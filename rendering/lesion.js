@@ -76,8 +76,9 @@ export function createLesion(sharedUniforms) {
   return {
     object,
     update({ camera, lesion, effects }) {
-      if (lesion !== currentLesion) setLesion(lesion);
-      object.visible = Boolean(lesion) && isWithinLight(camera, lesion);
+      const litLesion = lesion && isWithinLight(camera, lesion) ? lesion : null;
+      if (litLesion !== currentLesion) setLesion(litLesion);
+      object.visible = litLesion !== null;
       updateBleed(effects.bleeding ?? 0);
     },
   };

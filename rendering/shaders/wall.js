@@ -121,11 +121,13 @@ vec3 getAlbedo(vec4 coarse, vec4 fine, vec2 reliefHeight, vec2 reliefStrength, f
   float vessels = (coarseShare * coarse.r + 0.7 * fine.r) * (1.75 - 1.7 * coarse.g);
   vessels *= (1.0 - 0.45 * cartilage) * (1.0 - 0.55 * spur) * (1.0 - 0.1 * vLarynx.x + 0.9 * vLarynx.z);
   albedo = mix(albedo, VESSEL_COLOR, clamp(0.85 * vessels, 0.0, 0.8));
-  albedo = mix(albedo, CORD_COLOR, vLarynx.y * vLarynx.y * (0.9 - 0.45 * fine.r));
+  return mix(albedo, CORD_COLOR, vLarynx.y * vLarynx.y * (0.9 - 0.45 * fine.r));
+}
 
-  float lesionDistance = distance(vPosition.xyz, lesionBase.xyz) / max(lesionBase.w, 1e-3);
+vec3 addInflammation(vec3 albedo, float blotch) {
+  float lesionDistance = distance(vPosition.xyz, lesionBase.xyz) / lesionBase.w;
   albedo *= mix(0.62, 1.0, smoothstep(0.55, 1.35, lesionDistance));
-  return mix(albedo, INFLAMED_COLOR, 0.55 * fadeOut(0.7, 1.1 + 1.3 * fine.g, lesionDistance));
+  return mix(albedo, INFLAMED_COLOR, 0.55 * fadeOut(0.7, 1.1 + 1.3 * blotch, lesionDistance));
 }
 
 void main() {
@@ -143,8 +145,12 @@ void main() {
   vec3 unevenness = vec3(coarse.ba - 0.5, fine.b - 0.5);
   normal = normalize(normal - along * slope.x - around * slope.y + 0.24 * unevenness);
 
-  float blood = getBloodCover(position, coarse.g);
-  vec3 albedo = mix(getAlbedo(coarse, fine, relief.xy, reliefStrength, spur), BLOOD_COLOR, 0.94 * blood);
+  vec3 albedo = getAlbedo(coarse, fine, relief.xy, reliefStrength, spur);
+  float blood = 0.0;
+  if (lesionBase.w > 0.0) {
+    blood = getBloodCover(position, coarse.g);
+    albedo = mix(addInflammation(albedo, fine.g), BLOOD_COLOR, 0.94 * blood);
+  }
   float hollow = fadeOut(-1.2, -0.1, vNormal.w) + 0.3 * reliefStrength.x * (1.0 - relief.x);
   albedo *= 1.0 - hollow * vec3(0.42, 0.58, 0.58);
 

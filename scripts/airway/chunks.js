@@ -19,16 +19,22 @@ const SEED = 5;
 const offsetFromWall = ({ position, normal }) =>
   vec3.scaleAndAdd([], position, normal, WALL_OFFSET_MM);
 
+function getSectionKey({ tube, depthMm, larynx, bearing }) {
+  if (tube.subsegment) return tube === tube.subsegment ? 'first' : 'second';
+  const sliceIndex = Math.floor((depthMm - tube.node.startDepthMm) / CHUNK_LENGTH_MM);
+  // A whole slice of the wide pharynx would never leave the view's cone, so it is quartered.
+  return larynx === 1 ? [sliceIndex, ...bearing.map((value) => value > 0)].join() : `${sliceIndex}`;
+}
+
 /** Groups triangles by airway and depth. Each chunk lists its `indices` and adjacent chunks. */
 export function splitIntoChunks(vertices, indices) {
   const chunksByTube = new Map();
   const chunksByVertex = vertices.map(() => new Set());
   for (let offset = 0; offset < indices.length; offset += 3) {
-    const { tube, depthMm } = vertices[indices[offset]];
+    const vertex = vertices[indices[offset]];
+    const { tube, depthMm } = vertex;
     const rootTube = tube.subsegment ?? tube;
-    const section = tube.subsegment
-      ? Number(tube !== rootTube)
-      : Math.floor((depthMm - tube.node.startDepthMm) / CHUNK_LENGTH_MM);
+    const section = getSectionKey(vertex);
     if (!chunksByTube.has(rootTube)) chunksByTube.set(rootTube, new Map());
     const sections = chunksByTube.get(rootTube);
     if (!sections.has(section))
