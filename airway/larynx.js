@@ -14,7 +14,7 @@ export const GLOTTIS = { apexMm: 11.5, baseMm: -7.5, halfWidthMm: 6 };
 
 /** Surface points as [right, anterior, caudal]; `toAirwayPoint` in larynxFrame.js converts them. */
 export const LARYNX_LANDMARKS = {
-  epiglottis: [5.5, 10.2, -16.9],
+  epiglottis: [4.2, 9.8, -15.6],
   vocalCord: [4.8, 1, -1.5],
   arytenoid: [-6, -9, -10.6],
 };
