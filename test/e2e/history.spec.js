@@ -5,6 +5,8 @@ import { expect, test } from './support/fixtures';
 import { createTouchscreen } from './support/touch';
 
 const SWIPE_OFFSETS_PT = [20, 50, 90, 130];
+/** A finger lifted while moving starts a fling, and Chromium sends no click for the tap that ends one. */
+const REST_BEFORE_LIFT_MS = 300;
 
 async function openHistory(page) {
   await openApp(page, { entries: Object.fromEntries(createSampleEntries(Date.now())) });
@@ -21,6 +23,7 @@ test('a swipe reveals Delete, and the run stays deleted after a relaunch', async
   for (const offset of SWIPE_OFFSETS_PT) {
     await finger.moveTo({ x: x + width / 2 - offset, y: y + height / 2 });
   }
+  await page.waitForTimeout(REST_BEFORE_LIFT_MS);
   await finger.lift();
   await page.getByRole('button', { name: 'Delete', exact: true }).tap();
   await page.getByTestId('confirm-delete').tap();
