@@ -87,6 +87,14 @@ function readMarkupAfterLayout() {
   });
 }
 
+/** Runs in the page. The web's safe-area provider learns of new insets when a transition ends. */
+function waitForTransitions() {
+  const transitions = document
+    .getAnimations()
+    .filter((animation) => animation instanceof CSSTransition);
+  return Promise.allSettled(transitions.map(({ finished }) => finished)).then(() => {});
+}
+
 /** Runs frames until one leaves the markup unchanged. */
 async function waitForLayout(page) {
   let previousMarkup = null;
@@ -101,6 +109,7 @@ async function waitForLayout(page) {
 
 export async function showOnDevice(page, { state }, device) {
   await emulateDevice(page, device);
+  await page.evaluate(waitForTransitions);
   await waitForLayout(page);
   await waitForState(page, state);
 }
