@@ -6,11 +6,14 @@ import { castRay } from '../airway/distanceField';
 import { unprojectPoint } from '../simulation/lens';
 import { clamp, lerp } from '../utils/math';
 
+// The meter reads the image centre and a hexagon round it, in image coordinates.
+const METER_RADIUS = 0.62;
+const METER_STEP_RAD = 1.047;
 const METER_POINTS = [
   [0, 0],
   ...[0, 1, 2, 3, 4, 5].map((index) => [
-    0.62 * Math.cos(1.047 * index),
-    0.62 * Math.sin(1.047 * index),
+    METER_RADIUS * Math.cos(METER_STEP_RAD * index),
+    METER_RADIUS * Math.sin(METER_STEP_RAD * index),
   ]),
 ];
 const MIN_DISTANCE_MM = 0.8;
